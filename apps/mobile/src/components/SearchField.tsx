@@ -1,0 +1,66 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { IconButton } from "./IconButton";
+import { Input } from "./Input";
+
+const MAX_QUERY_LENGTH = 100;
+
+type Props = {
+  placeholder: string;
+  /** The applied query. Changing it replaces the typed text. */
+  value: string;
+  /** Called with the trimmed text once typing pauses for `debounceMs`. */
+  onSearch: (query: string) => void;
+  debounceMs?: number;
+};
+
+export function SearchField({ placeholder, value, onSearch, debounceMs = 300 }: Props) {
+  const [text, setText] = useState(value);
+  const [lastQuery, setLastQuery] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  const query = text.trim();
+
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    // The echo of this field's own search must not overwrite what was typed since.
+    if (value !== lastQuery) {
+      setText(value);
+      setLastQuery(value);
+    }
+  }
+
+  function search(nextQuery: string) {
+    setLastQuery(nextQuery);
+    onSearch(nextQuery);
+  }
+  const searchAfterDebounce = useEffectEvent(search);
+
+  useEffect(() => {
+    if (query === lastQuery) return;
+    const timer = setTimeout(() => searchAfterDebounce(query), debounceMs);
+    return () => clearTimeout(timer);
+  }, [query, lastQuery, debounceMs]);
+
+  function clearText() {
+    setText("");
+    search("");
+  }
+
+  return (
+    <Input
+      role="searchbox"
+      aria-label={placeholder}
+      placeholder={placeholder}
+      icon="search-outline"
+      value={text}
+      onChangeText={setText}
+      onSubmitEditing={() => search(query)}
+      maxLength={MAX_QUERY_LENGTH}
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="search"
+      trailing={
+        text !== "" && <IconButton icon="close-circle" label="Clear text" onPress={clearText} />
+      }
+    />
+  );
+}
