@@ -1,0 +1,1 @@
+"""Scratch services on loopback, shared by the tests and the benchmarks."""

@@ -1,0 +1,57 @@
+"""The range of India dates that a report, a map or a list covers."""
+
+from dataclasses import dataclass
+from datetime import date, datetime, timedelta
+from typing import Annotated
+
+from fastapi import Depends, Query
+
+from parakh.core.clock import get_india_midnight, get_india_today
+from parakh.core.errors import InvalidInputError
+from parakh.core.schemas import CalendarDate
+
+MAX_DAY_COUNT = 366
+
+
+@dataclass(frozen=True)
+class DateRange:
+    """Includes both `first_day` and `last_day`."""
+
+    first_day: date
+    last_day: date
+
+    @property
+    def day_count(self) -> int:
+        return (self.last_day - self.first_day).days + 1
+
+    @property
+    def start_time(self) -> datetime:
+        return get_india_midnight(self.first_day)
+
+    @property
+    def end_time(self) -> datetime:
+        """The first instant after the range."""
+        return get_india_midnight(self.last_day + timedelta(days=1))
+
+
+def get_recent_days(day_count: int) -> DateRange:
+    """Return the range of `day_count` days that ends today."""
+    today = get_india_today()
+    return DateRange(today - timedelta(days=day_count - 1), today)
+
+
+def validate_date_range(
+    first_day: Annotated[CalendarDate, Query(alias="from")],
+    last_day: Annotated[CalendarDate, Query(alias="to")],
+) -> DateRange:
+    date_range = DateRange(first_day, last_day)
+    if first_day > last_day:
+        message = f"from={first_day} is later than to={last_day}."
+        raise InvalidInputError("date_range_reversed", message, field="to")
+    if date_range.day_count > MAX_DAY_COUNT:
+        message = f"The range spans {date_range.day_count} days; the limit is {MAX_DAY_COUNT}."
+        raise InvalidInputError("date_range_too_long", message, field="to")
+    return date_range
+
+
+DateRangeQuery = Annotated[DateRange, Depends(validate_date_range)]

@@ -1,0 +1,1 @@
+"""The demo brand that `npm run dev` creates, through the real services."""
