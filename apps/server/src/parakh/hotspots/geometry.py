@@ -1,0 +1,43 @@
+"""Great-circle distances, as straight lines between points in three dimensions.
+
+Unlike a map projection, this has no distortion and no edge. Over 5 km a chord is shorter than its
+arc by 0.1 mm.
+"""
+
+import numpy as np
+from numpy.typing import ArrayLike, NDArray
+from scipy.spatial import KDTree
+
+EARTH_RADIUS_KM = 6371.0088
+
+Points = NDArray[np.float64]
+"""One row of x, y and z for each point, in kilometres from the centre of the Earth."""
+Indexes = NDArray[np.intp]
+
+
+def to_points(latitudes: ArrayLike, longitudes: ArrayLike) -> Points:
+    lat, lng = np.radians(latitudes), np.radians(longitudes)
+    axes = [np.cos(lat) * np.cos(lng), np.cos(lat) * np.sin(lng), np.sin(lat)]
+    return EARTH_RADIUS_KM * np.column_stack(axes)
+
+
+def get_centre(points: Points) -> tuple[float, float]:
+    """Return the latitude and longitude of the mean of `points`."""
+    x, y, z = points.mean(axis=0)
+    return float(np.degrees(np.arctan2(z, np.hypot(x, y)))), float(np.degrees(np.arctan2(y, x)))
+
+
+def get_distances(first: Points, second: Points) -> NDArray[np.float64]:
+    """Return the distance between corresponding rows. One side may be a single point."""
+    distances: NDArray[np.float64] = np.linalg.norm(first - second, axis=1)
+    return distances
+
+
+def find_nearest(points: Points, *, targets: Points, max_distance_km: float) -> Indexes:
+    """Return the index of each point's nearest target, or -1 if none is within the distance."""
+    if not len(points) or not len(targets):
+        return np.full(len(points), -1)
+    # A k-d tree cannot split identical points, and would scan all of them for each query.
+    unique_targets, target_indexes = np.unique(targets, axis=0, return_index=True)
+    _, nearest = KDTree(unique_targets).query(points, distance_upper_bound=max_distance_km)
+    return np.append(target_indexes, -1)[nearest]
