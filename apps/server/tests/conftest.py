@@ -2,6 +2,7 @@
 
 import json
 import shutil
+from contextlib import ExitStack
 from copy import copy
 
 import pytest
@@ -26,10 +27,19 @@ settings.register_profile("seeded", derandomize=True, deadline=None, database=No
 settings.load_profile("seeded")
 
 
+STACK_KEY = pytest.StashKey()
+
+
+def pytest_sessionstart(session):
+    # Before collection, which evaluates imported Celery tasks and so reads the settings.
+    resources = ExitStack()
+    session.config.add_cleanup(resources.close)
+    session.config.stash[STACK_KEY] = resources.enter_context(create_stack())
+
+
 @pytest.fixture(scope="session")
-def shared_stack():
-    with create_stack() as stack:
-        yield stack
+def shared_stack(pytestconfig):
+    return pytestconfig.stash[STACK_KEY]
 
 
 @pytest.fixture(scope="session")

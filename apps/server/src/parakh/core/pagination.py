@@ -83,15 +83,20 @@ def _encode_cursor(values: Sequence[object]) -> str:
     return urlsafe_b64encode(to_json(list(values))).decode()
 
 
-def _decode_cursor(cursor: str, order_by: Sequence[SortKey]) -> ColumnElement[Any]:
+def read_cursor(cursor: str, order_by: Sequence[SortKey]) -> list[Any]:
+    """Return the `order_by` values of the last row of the previous page."""
     try:
-        values = [
-            literal(TypeAdapter(key.type.python_type).validate_python(value), key.type)
+        return [
+            TypeAdapter(key.type.python_type).validate_python(value)
             for key, value in zip(order_by, from_json(urlsafe_b64decode(cursor)), strict=True)
         ]
     except (ValueError, TypeError) as error:
         raise _create_cursor_error() from error
-    return tuple_(*values)
+
+
+def _decode_cursor(cursor: str, order_by: Sequence[SortKey]) -> ColumnElement[Any]:
+    values = zip(read_cursor(cursor, order_by), order_by, strict=True)
+    return tuple_(*(literal(value, key.type) for value, key in values))
 
 
 def _create_cursor_error() -> InvalidInputError:
