@@ -5,7 +5,8 @@ import parakh.evidence.tasks
 import parakh.files.tasks
 import parakh.hotspots.tasks
 import parakh.members.tasks
-import parakh.notifications.tasks  # noqa: F401
+import parakh.notifications.tasks
+import parakh.offers.tasks  # noqa: F401
 from parakh.core.jobs import celery_app as app
 
 __all__ = ["app"]

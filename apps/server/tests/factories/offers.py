@@ -1,0 +1,42 @@
+from datetime import timedelta
+from io import BytesIO
+
+from PIL import Image
+
+from parakh.core.clock import get_current_time
+from parakh.offers.images import create_image
+from parakh.offers.models import Offer, OfferStatus
+from tests.factories.accounts import save_record
+
+_DAY = timedelta(days=1)
+
+
+def create_offer(session, brand, *, status=OfferStatus.DRAFT, **overrides):
+    """Create an offer whose timestamps give it `status`."""
+    now = get_current_time()
+    starts_at = now + {OfferStatus.SCHEDULED: 1, OfferStatus.EXPIRED: -10}.get(status, -1) * _DAY
+    values = {
+        "title": "Monsoon hair care week",
+        "description": "Save on every hair oil and shampoo.",
+        "discount_text": "20% off",
+        "zones": [],
+        "starts_at": starts_at,
+        "ends_at": starts_at + 7 * _DAY,
+        "published_at": None if status == OfferStatus.DRAFT else now - 20 * _DAY,
+        "withdrawn_at": now if status == OfferStatus.WITHDRAWN else None,
+    }
+    return save_record(session, Offer(brand_id=brand.id, **values | overrides))
+
+
+def create_offer_image(session, brand, **overrides):
+    image = create_image(session, brand_id=brand.id, content=build_image_bytes())
+    for name, value in overrides.items():
+        setattr(image, name, value)
+    session.commit()
+    return image
+
+
+def build_image_bytes(size=(64, 32), image_format="PNG", **save_options):
+    output = BytesIO()
+    Image.new("RGB", size, "green").save(output, image_format, **save_options)
+    return output.getvalue()
