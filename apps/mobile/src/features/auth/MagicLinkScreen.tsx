@@ -1,0 +1,70 @@
+import { useLocalSearchParams } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
+import { ActivityIndicator } from "react-native";
+import { getErrorMessage, isUnreachableError } from "@/api";
+import { Button } from "@/components";
+import { useReturnHome, useSessionQuery } from "@/features/session";
+import { colors } from "@/theme";
+import { AUTH_ERROR_MESSAGES } from "./AuthErrorNotice";
+import { AuthActions, AuthPage } from "./AuthPage";
+import { useLinkSignIn } from "./signInMutations";
+
+/** Opened by `parakh://auth/magic?token=…`. */
+export function MagicLinkScreen() {
+  const { token = "" } = useLocalSearchParams<{ token?: string }>();
+  // A second link can arrive while the first one's error is on screen.
+  return <LinkRedemption key={token} token={token} />;
+}
+
+function LinkRedemption({ token }: { token: string }) {
+  const signedInEmail = useSessionQuery().data?.user.email;
+  const returnHome = useReturnHome();
+  const linkSignIn = useLinkSignIn();
+  const redeemLink = () => linkSignIn.mutate(token);
+
+  // A signed-in user is asked first, so that someone else's link cannot switch their account.
+  const redeemIfSignedOut = useEffectEvent(() => signedInEmail ?? redeemLink());
+  useEffect(() => void redeemIfSignedOut(), []);
+
+  const leaveScreen = useEffectEvent(returnHome);
+  useEffect(() => {
+    if (linkSignIn.isSuccess) leaveScreen();
+  }, [linkSignIn.isSuccess]);
+
+  if (linkSignIn.error) {
+    const canRetry = isUnreachableError(linkSignIn.error);
+    return (
+      <AuthPage
+        title="This link didn’t work"
+        message={getErrorMessage(linkSignIn.error, AUTH_ERROR_MESSAGES)}
+      >
+        <AuthActions>
+          {canRetry && <Button label="Try again" onPress={redeemLink} />}
+          <Button
+            label={signedInEmail ? "Back to Parakh" : "Back to sign in"}
+            variant={canRetry ? "outlined" : "primary"}
+            onPress={returnHome}
+          />
+        </AuthActions>
+      </AuthPage>
+    );
+  }
+  if (signedInEmail && linkSignIn.isIdle) {
+    return (
+      <AuthPage
+        title="You’re already signed in"
+        message={`Using this link signs ${signedInEmail} out and opens the account that the link was sent to.`}
+      >
+        <AuthActions>
+          <Button label="Use this link" onPress={redeemLink} />
+          <Button label="Stay signed in" variant="outlined" onPress={returnHome} />
+        </AuthActions>
+      </AuthPage>
+    );
+  }
+  return (
+    <AuthPage title="Signing you in" message="This takes only a moment.">
+      <ActivityIndicator aria-label="Signing you in" color={colors.accent} />
+    </AuthPage>
+  );
+}

@@ -1,0 +1,29 @@
+import { useMutation } from "@tanstack/react-query";
+import { type LoginInput, logIn, redeemSignInLink } from "@/api/generated";
+import { useSessionTokenStore } from "@/api/sessionToken";
+import { signOut, startSession, usePasswordOfferStore } from "@/features/session";
+import { useServices } from "@/services";
+
+export function usePasswordSignIn() {
+  const services = useServices();
+  return useMutation({
+    async mutationFn(body: LoginInput) {
+      const { data } = await logIn({ body });
+      usePasswordOfferStore.setState({ isPending: false });
+      await startSession(services, data.token);
+    },
+  });
+}
+
+export function useLinkSignIn() {
+  const services = useServices();
+  return useMutation({
+    async mutationFn(linkToken: string) {
+      // The current session, if any, ends only once the link has proved valid.
+      const { data } = await redeemSignInLink({ body: { token: linkToken } });
+      if (useSessionTokenStore.getState().token) await signOut();
+      usePasswordOfferStore.setState({ isPending: true });
+      await startSession(services, data.token);
+    },
+  });
+}

@@ -1,0 +1,14 @@
+import type { TokenStorage } from "@/services";
+
+const TOKEN_KEY = "parakh.dev.sessionToken";
+
+/** Tests set these, so that several server stacks can share one bundle. */
+export function readOverride(name: "apiUrl" | "pushGatewayUrl" | "pushPermission"): string | null {
+  return localStorage.getItem(`parakh.dev.${name}`);
+}
+
+export const tokenStorage: TokenStorage = {
+  load: async () => localStorage.getItem(TOKEN_KEY),
+  save: async (token) => localStorage.setItem(TOKEN_KEY, token),
+  clear: async () => localStorage.removeItem(TOKEN_KEY),
+};
