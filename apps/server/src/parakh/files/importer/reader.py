@@ -1,0 +1,161 @@
+"""Reads a whole workbook, and applies the rules that span rows and sheets."""
+
+from collections.abc import Callable, Iterator, Sequence
+from dataclasses import dataclass, field
+from typing import NamedTuple
+
+from parakh.files.importer import columns, rows
+from parakh.files.importer.columns import Column
+from parakh.files.importer.dates import DateOrder, detect_date_order
+from parakh.files.importer.errors import CellError, WorkbookError
+from parakh.files.importer.repeats import FingerprintSet, compute_fingerprint
+from parakh.files.importer.rows import InvalidRow, RowValues, Sale
+from parakh.files.importer.sheets import Cell, Sheet
+from parakh.files.importer.text import format_value
+from parakh.files.importer.workbook import read_visible_sheets
+
+MAX_ROW_COUNT = 50_000
+
+
+class SkippedSheet(NamedTuple):
+    name: str
+    missing_columns: list[Column]
+
+
+class _DataRow(NamedTuple):
+    position: int
+    sheet: Sheet
+    row_number: int
+    values: RowValues
+
+
+@dataclass
+class WorkbookReader:
+    """Streams the sales of one workbook. The other attributes are final once they are read."""
+
+    content: bytes
+    invalid_rows: list[InvalidRow] = field(default_factory=list)
+    skipped_sheets: list[SkippedSheet] = field(default_factory=list)
+    fingerprints_by_sheet: dict[str, bytearray] = field(default_factory=dict)
+    has_batch_column: bool = False
+    is_month_first: bool = False
+    _data_row_count: int = 0
+    _date_orders: set[DateOrder] = field(default_factory=set)
+    _deferred_rows: list[_DataRow] = field(default_factory=list)
+    """Rows that can be settled only once the order of the file's text dates is known."""
+
+    def read_sales(self) -> Iterator[tuple[int, Sale]]:
+        """Yield each valid row with its position in sheet order, though not always in that order.
+
+        `WorkbookError` can be raised after sales were yielded, and then none of them may be kept.
+        """
+        for sheet in read_visible_sheets(self.content):
+            yield from self._read_sheet(sheet)
+        if not self.fingerprints_by_sheet:
+            raise WorkbookError(self._describe_missing_header())
+
+        self.is_month_first = self._date_orders - {DateOrder.EITHER} == {DateOrder.MONTH_FIRST}
+        for row in self._deferred_rows:
+            if sale := self._parse_row(row):
+                yield row.position, sale
+        self._reject_repeated_sheets()
+
+    def _read_sheet(self, sheet: Sheet) -> Iterator[tuple[int, Sale]]:
+        numbered_rows = enumerate(sheet.rows, start=1)
+        header = self._find_header(sheet.name, (cells for _, cells in numbered_rows))
+        if header is None:
+            return
+        self.fingerprints_by_sheet.setdefault(sheet.name, bytearray())
+        get_values = self._use_header(header)
+        for row_number, cells in numbered_rows:
+            if not cells:
+                continue
+            values = get_values(cells)
+            try:
+                sale = rows.parse_sale(values, sheet.epoch, False)
+            except CellError:
+                sale = None
+                if repeated_header := columns.match_header(cells, sheet.name):
+                    get_values = self._use_header(repeated_header)
+                    continue
+                if rows.is_blank_row(values) or rows.is_total_row(cells, values, sheet.epoch):
+                    continue
+            position = self._count_data_row()
+            if self._record_date_order(values) or sale is None:
+                self._deferred_rows.append(_DataRow(position, sheet, row_number, values))
+            else:
+                self.fingerprints_by_sheet[sheet.name] += compute_fingerprint(sale)
+                yield position, sale
+
+    def _find_header(
+        self, sheet_name: str, sheet_rows: Iterator[Sequence[Cell]]
+    ) -> dict[Column, int] | None:
+        """Consume `sheet_rows` up to the header. A sheet with content but no header is noted."""
+        closest_match: list[Column] | None = None
+        for cells in sheet_rows:
+            if not any(format_value(cell.value) for cell in cells):
+                continue
+            missing_columns = columns.list_missing_columns(columns.find_column_candidates(cells))
+            if not missing_columns:
+                return columns.match_header(cells, sheet_name)
+            closest_match = min(closest_match or missing_columns, missing_columns, key=len)
+        if closest_match:
+            self.skipped_sheets.append(SkippedSheet(sheet_name, closest_match))
+        return None
+
+    def _use_header(self, header: dict[Column, int]) -> Callable[[Sequence[Cell]], RowValues]:
+        self.has_batch_column |= Column.BATCH in header
+        return rows.create_value_getter(header)
+
+    def _count_data_row(self) -> int:
+        self._data_row_count += 1
+        if self._data_row_count > MAX_ROW_COUNT:
+            raise WorkbookError(
+                f"This file has more than {MAX_ROW_COUNT:,} rows, so none were loaded. "
+                "Split it into smaller files, such as one a month, and upload each."
+            )
+        return self._data_row_count
+
+    def _record_date_order(self, values: RowValues) -> bool:
+        """Note what the row's date shows, and return whether its meaning is still open."""
+        if DateOrder.DAY_FIRST in self._date_orders:
+            return False
+        order = detect_date_order(values.sale_date)
+        if order is not None:
+            self._date_orders.add(order)
+        return order is not None
+
+    def _parse_row(self, row: _DataRow) -> Sale | None:
+        arguments = (row.values, row.sheet.epoch, self.is_month_first)
+        try:
+            sale = rows.parse_sale(*arguments)
+        except CellError:
+            message, values = rows.describe_problems(*arguments), rows.format_values(*arguments)
+            self.invalid_rows.append(
+                InvalidRow(row.position, row.sheet.name, row.row_number, message, values)
+            )
+            return None
+        self.fingerprints_by_sheet[row.sheet.name] += compute_fingerprint(sale)
+        return sale
+
+    def _describe_missing_header(self) -> str:
+        if not self.skipped_sheets:
+            return "This workbook has no visible sheet with anything on it."
+        sheet = min(self.skipped_sheets, key=lambda sheet: len(sheet.missing_columns))
+        *others, last = sheet.missing_columns
+        names = f"{', '.join(others)} or {last}" if others else last
+        return (
+            f"Sheet “{sheet.name}” has no {names} column. Put the column names in one row above "
+            "your sales, as the template does, then upload the file again."
+        )
+
+    def _reject_repeated_sheets(self) -> None:
+        sheets = [(name, bytes(value)) for name, value in self.fingerprints_by_sheet.items()]
+        for index, (name, fingerprints) in enumerate(sheets[:-1]):
+            sheet_rows = FingerprintSet(fingerprints)
+            for other_name, other_fingerprints in sheets[index + 1 :]:
+                if sheet_rows.count_overlap(other_fingerprints):
+                    raise WorkbookError(
+                        f"Sheets “{name}” and “{other_name}” repeat the same sales, which would "
+                        "count them twice. Hide or delete one of them, then upload the file again."
+                    )

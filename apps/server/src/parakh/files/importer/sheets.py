@@ -1,0 +1,26 @@
+"""What the .xlsx and .xls readers have in common."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Protocol
+
+UNSAVED_FORMULA = "#UNSAVED!"
+"""The value of a formula cell whose result was not saved with the workbook."""
+
+
+class Cell(Protocol):
+    @property
+    def value(self) -> object: ...
+
+    @property
+    def number_format(self) -> str | None: ...
+
+
+@dataclass(frozen=True)
+class Sheet:
+    name: str
+    epoch: datetime
+    """The origin of date serial numbers: the 1900 or the 1904 date system."""
+    rows: Iterator[Sequence[Cell]]
+    """Every row from row 1 on, blank ones included. Rows differ in length."""

@@ -1,0 +1,69 @@
+"""Reads Excel 97-2003 workbooks with xlrd."""
+
+import io
+from collections.abc import Iterator
+from datetime import datetime
+from typing import NamedTuple
+
+import xlrd
+from openpyxl.utils.datetime import MAC_EPOCH, WINDOWS_EPOCH
+
+from parakh.files.importer.errors import EncryptedWorkbookError, UnreadableWorkbookError
+from parakh.files.importer.sheets import Sheet
+
+_VISIBLE = 0
+
+
+class _XlsCell(NamedTuple):
+    value: object
+    number_format: str | None
+
+
+def read_xls_sheets(content: bytes) -> Iterator[Sheet]:
+    try:
+        with xlrd.open_workbook(
+            file_contents=content,
+            formatting_info=True,
+            on_demand=True,
+            ragged_rows=True,
+            logfile=io.StringIO(),
+        ) as book:
+            epoch = MAC_EPOCH if book.datemode else WINDOWS_EPOCH
+            for sheet_index in range(book.nsheets):
+                sheet = book.sheet_by_index(sheet_index)
+                if sheet.visibility == _VISIBLE:
+                    yield Sheet(sheet.name, epoch, _read_rows(book, sheet))
+                book.unload_sheet(sheet_index)
+    # xlrd reports a damaged file with whichever exception its parser happens to meet.
+    except Exception as error:
+        if isinstance(error, xlrd.XLRDError) and "encrypted" in str(error):
+            raise EncryptedWorkbookError from error
+        raise UnreadableWorkbookError from error
+
+
+def _read_rows(book: xlrd.Book, sheet: xlrd.sheet.Sheet) -> Iterator[list[_XlsCell]]:
+    number_formats = {
+        style.xf_index: book.format_map[style.format_key].format_str for style in book.xf_list
+    }
+    for row in sheet.get_rows():
+        yield [_XlsCell(_get_value(cell, book), number_formats.get(cell.xf_index)) for cell in row]
+
+
+def _get_value(cell: xlrd.sheet.Cell, book: xlrd.Book) -> object:
+    """Return the value as openpyxl would give it."""
+    if cell.ctype in (xlrd.XL_CELL_TEXT, xlrd.XL_CELL_NUMBER):
+        return cell.value
+    if cell.ctype == xlrd.XL_CELL_DATE:
+        return _convert_date(float(cell.value), book)
+    if cell.ctype == xlrd.XL_CELL_BOOLEAN:
+        return bool(cell.value)
+    if cell.ctype == xlrd.XL_CELL_ERROR:
+        return xlrd.error_text_from_code.get(int(cell.value), "#VALUE!")
+    return None
+
+
+def _convert_date(serial: float, book: xlrd.Book) -> datetime | str:
+    try:
+        return xlrd.xldate_as_datetime(serial, book.datemode)
+    except (OverflowError, ValueError):
+        return "#VALUE!"

@@ -1,0 +1,79 @@
+"""Finds and reads the parts of an .xlsx archive as leniently as Excel, within the size limits."""
+
+import posixpath
+from typing import NamedTuple
+from xml.etree.ElementTree import Element
+from zipfile import ZipFile
+
+from defusedxml.ElementTree import fromstring
+from openpyxl.packaging.relationship import get_rels_path
+from openpyxl.xml.constants import REL_NS, SHEET_MAIN_NS
+
+from parakh.files.importer.errors import OversizedWorkbookError
+
+MAX_UNCOMPRESSED_BYTES = 200 * 1024 * 1024
+# A parsed tree takes many times the bytes of its markup.
+_MAX_PARSED_PART_BYTES = 16 * 1024 * 1024
+
+_TRANSITIONAL_NAMESPACES = {
+    b"http://purl.oclc.org/ooxml/spreadsheetml/main": SHEET_MAIN_NS.encode(),
+    b"http://purl.oclc.org/ooxml/officeDocument/relationships": REL_NS.encode(),
+}
+
+
+class Relationship(NamedTuple):
+    id: str
+    type_name: str
+    """The last segment of the relationship's type URI, such as "worksheet"."""
+    path: str
+
+
+class XlsxArchive:
+    def __init__(self, archive: ZipFile) -> None:
+        self._archive = archive
+        self._entries = {_normalize_path(entry.filename): entry for entry in archive.infolist()}
+        self._read_byte_count = 0
+        # The declared sizes can be trusted, because no part is read past its own.
+        _check_uncompressed_size(sum(entry.file_size for entry in archive.infolist()))
+
+    def has_part(self, path: str) -> bool:
+        return _normalize_path(path) in self._entries
+
+    def read_part(self, path: str) -> bytes:
+        """Return the part's markup, with Strict Open XML namespaces made transitional."""
+        entry = self._entries[_normalize_path(path)]
+        # Many sheets can point to one part.
+        self._read_byte_count += entry.file_size
+        _check_uncompressed_size(self._read_byte_count)
+        with self._archive.open(entry) as part:
+            markup = part.read(entry.file_size)
+        for strict, transitional in _TRANSITIONAL_NAMESPACES.items():
+            markup = markup.replace(strict, transitional)
+        return markup
+
+    def parse_part(self, path: str) -> Element:
+        markup = self.read_part(path)
+        if len(markup) > _MAX_PARSED_PART_BYTES:
+            raise OversizedWorkbookError("16 MB of styles or names")
+        return fromstring(markup)
+
+    def list_relationships(self, source_path: str) -> list[Relationship]:
+        """List what the part at `source_path` refers to. An empty path means the package."""
+        directory = posixpath.dirname(source_path)
+        return [
+            Relationship(
+                id=element.attrib["Id"],
+                type_name=posixpath.basename(element.attrib["Type"]),
+                path=posixpath.join(directory, element.attrib["Target"].replace("\\", "/")),
+            )
+            for element in self.parse_part(get_rels_path(source_path))
+        ]
+
+
+def _normalize_path(path: str) -> str:
+    return posixpath.normpath(path.replace("\\", "/").lstrip("/").lower())
+
+
+def _check_uncompressed_size(byte_count: int) -> None:
+    if byte_count > MAX_UNCOMPRESSED_BYTES:
+        raise OversizedWorkbookError("200 MB once unpacked")

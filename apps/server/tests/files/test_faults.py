@@ -1,0 +1,156 @@
+"""Imports under crashes and outages. Most of these tests run real worker processes."""
+
+from contextlib import contextmanager
+
+import pytest
+from sqlalchemy import func, select, text, update
+
+from harness.jobs import run_queued_jobs
+from harness.processes import wait_until
+from parakh.core.database import get_engine
+from parakh.files import tasks
+from parakh.files.imports import MAX_ATTEMPT_COUNT, REQUEUE_DELAY
+from parakh.files.models import Product, ProductFile
+from tests.factories.workbooks import build_rows, build_xlsx
+from tests.files.uploading import (
+    count_imported_rows,
+    get_reported_total,
+    import_file,
+    list_items,
+    list_stored_files,
+    upload_file,
+)
+
+ROW_COUNT = 20
+WORKBOOK = build_xlsx(build_rows(range(ROW_COUNT), price=1, units_sold=1))
+
+
+@pytest.fixture
+def file_id(admin_client):
+    return upload_file(admin_client, WORKBOOK).json()["id"]
+
+
+@contextmanager
+def pause_imports():
+    """Hold imports after their products are written. Yields a function that lists them."""
+    with get_engine().begin() as connection:
+        connection.execute(text("LOCK TABLE daily_sales IN SHARE MODE"))
+        query = text(
+            "SELECT pid FROM pg_locks WHERE relation = 'daily_sales'::regclass AND NOT granted"
+            " AND database = (SELECT oid FROM pg_database WHERE datname = current_database())"
+        )
+        yield lambda: connection.scalars(query).all()
+
+
+def expire_requeue_delay(session):
+    session.execute(update(ProductFile).values(queued_at=ProductFile.queued_at - REQUEUE_DELAY))
+    session.commit()
+
+
+def get_status(client, file_id):
+    return client.get(f"/files/{file_id}").json()["status"]
+
+
+def count_products(session):
+    return session.scalar(select(func.count()).select_from(Product))
+
+
+def test_report_sees_no_part_of_a_file_that_is_parsing(stack, admin_client, session, file_id):
+    with pause_imports() as list_paused_imports, stack.run_worker(has_beat=False):
+        wait_until(list_paused_imports)
+
+        assert (get_status(admin_client, file_id), count_products(session)) == ("parsing", 0)
+
+
+def test_file_is_ready_once_after_its_worker_is_killed(stack, admin_client, session, file_id):
+    with pause_imports() as list_paused_imports, stack.run_worker(has_beat=False):
+        wait_until(list_paused_imports)
+    expire_requeue_delay(session)
+
+    with stack.run_worker():
+        wait_until(lambda: get_status(admin_client, file_id) == "ready", timeout=120)
+
+    assert count_products(session) == ROW_COUNT
+
+
+def test_file_uploaded_while_redis_is_down_is_ready_once(
+    stack, admin_client, session, stopped_redis
+):
+    file_id = upload_file(admin_client, WORKBOOK).json()["id"]
+    stopped_redis.start()
+    expire_requeue_delay(session)
+
+    with stack.run_worker():
+        wait_until(lambda: get_status(admin_client, file_id) == "ready", timeout=120)
+
+    assert count_products(session) == ROW_COUNT
+
+
+def test_file_that_keeps_crashing_the_worker_fails(admin_client, session, file_id, monkeypatch):
+    def crash_import(*_, **__):
+        raise SystemExit
+
+    monkeypatch.setattr(tasks.imports, "import_file", crash_import)
+    for _ in range(MAX_ATTEMPT_COUNT):
+        with pytest.raises(SystemExit):
+            tasks.import_file(file_id)
+
+    tasks.import_file(file_id)
+
+    assert "could not read" in admin_client.get(f"/files/{file_id}").json()["failureReason"]
+
+
+def test_job_for_a_file_that_another_worker_holds_uses_no_attempt(stack, session, file_id):
+    with pause_imports() as list_paused_imports, stack.run_worker(has_beat=False):
+        wait_until(list_paused_imports)
+
+        tasks.import_file(file_id)
+
+    assert session.scalar(select(ProductFile.attempt_count)) == 1
+
+
+def test_repeated_job_imports_nothing_more(admin_client, session):
+    file = import_file(admin_client, WORKBOOK)
+
+    tasks.import_file(file["id"])
+
+    assert count_products(session) == ROW_COUNT
+
+
+def test_file_deleted_before_its_job_starts_leaves_nothing(stack, admin_client, session, file_id):
+    admin_client.delete(f"/files/{file_id}")
+
+    run_queued_jobs()
+
+    assert (count_imported_rows(session), list_stored_files(stack)) == (0, [])
+
+
+def test_file_deleted_while_parsing_leaves_nothing(
+    stack, admin_client, session, file_id, monkeypatch
+):
+    load_sales = tasks.imports.loading.load_sales
+
+    def load_sales_then_delete_file(*arguments, **options):
+        load_sales(*arguments, **options)
+        assert admin_client.delete(f"/files/{file_id}").status_code == 204
+
+    monkeypatch.setattr(tasks.imports.loading, "load_sales", load_sales_then_delete_file)
+
+    run_queued_jobs()
+
+    assert (count_imported_rows(session), list_stored_files(stack)) == (0, [])
+
+
+def test_overlapping_files_imported_at_once_count_once(stack, admin_client, session, brand):
+    reordered_rows = build_rows(reversed(range(ROW_COUNT)), price=1, units_sold=1)
+
+    with stack.run_worker(has_beat=False, concurrency=2):
+        with pause_imports() as list_paused_imports:
+            upload_file(admin_client, WORKBOOK)
+            upload_file(admin_client, build_xlsx(reordered_rows))
+            wait_until(lambda: len(list_paused_imports()) == 2)
+        wait_until(
+            lambda: {file["status"] for file in list_items(admin_client, "/files")} == {"ready"}
+        )
+
+    assert get_reported_total(session, brand) == ROW_COUNT
