@@ -39,6 +39,13 @@ def test_batch_zones_include_rows_without_a_state(session, brand):
     assert catalog.find_batch_zones(session, brand_id=brand.id, batch="b1") == {Zone.WEST, None}
 
 
+def test_sku_without_batches_is_told_apart_from_one_with_them(session, brand):
+    create_product_file(session, brand, [build_sale(sku="A", batch="B1"), build_sale(sku="B")])
+
+    assert catalog.has_batches(session, brand_id=brand.id, sku="a")
+    assert not catalog.has_batches(session, brand_id=brand.id, sku="b")
+
+
 def test_another_brands_files_are_not_consulted(session, brand, other_brand):
     create_product_file(session, other_brand, [build_sale(sku="A", batch="B1")])
 

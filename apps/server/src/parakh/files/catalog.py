@@ -88,10 +88,12 @@ def has_products(session: Session, *, brand_id: UUID) -> bool:
     return bool(session.scalar(select(exists().where(ProductFile.brand_id == brand_id, is_ready))))
 
 
-def has_batches(session: Session, *, brand_id: UUID) -> bool:
-    """Return whether any row of the brand's files has a batch."""
-    has_batch = Product.batch.is_not(None)
-    return bool(session.scalar(select(exists().where(Product.brand_id == brand_id, has_batch))))
+def has_batches(session: Session, *, brand_id: UUID, sku: str | None = None) -> bool:
+    """Return whether any row of the brand's files, or any row of `sku`, has a batch."""
+    rows = exists().where(Product.brand_id == brand_id, Product.batch.is_not(None))
+    if sku is not None:
+        rows = rows.where(_match_code(Product.sku, literal(sku, Text)))
+    return bool(session.scalar(select(rows)))
 
 
 def find_batch_zones(session: Session, *, brand_id: UUID, batch: str) -> set[Zone | None]:

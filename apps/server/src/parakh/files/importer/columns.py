@@ -25,9 +25,13 @@ class Column(StrEnum):
     STATE = "State"
 
 
+NameTable = dict[Column, tuple[str, ...]]
+
 REQUIRED_COLUMNS = tuple(column for column in Column if column not in (Column.BATCH, Column.STATE))
 
-ALIASES = {
+EXACT_NAMES: NameTable = {column: (column.value,) for column in Column}
+
+ALIASES: NameTable = {
     Column.SKU: ("Item Code", "Product Code", "SKU Code", "SKU ID", "Material Code", "उत्पाद कोड"),
     Column.NAME: ("Product Name", "Item Name", "SKU Name", "नाम", "उत्पाद का नाम"),
     Column.CATEGORY: ("Product Category", "Item Category", "Item Group", "Stock Group", "श्रेणी"),
@@ -41,7 +45,7 @@ ALIASES = {
     Column.STATE: ("State Name", "State/UT", "राज्य"),
 }
 
-GENERIC_ALIASES = {
+GENERIC_ALIASES: NameTable = {
     Column.NAME: ("Product", "Item"),
     Column.UNITS_SOLD: ("Units",),
     Column.SALE_DATE: ("Date",),
@@ -65,9 +69,7 @@ def _normalize_name(name: str) -> str:
 
 _MATCHES_BY_NAME = {
     _normalize_name(name): _NameMatch(column, rank)
-    for rank, names_by_column in enumerate(
-        ({column: (column.value,) for column in Column}, ALIASES, GENERIC_ALIASES)
-    )
+    for rank, names_by_column in enumerate((EXACT_NAMES, ALIASES, GENERIC_ALIASES))
     for column, names in names_by_column.items()
     for name in names
 }

@@ -6,7 +6,6 @@ from xml.etree.ElementTree import Element
 from zipfile import ZipFile
 
 from defusedxml.ElementTree import fromstring
-from openpyxl.packaging.relationship import get_rels_path
 from openpyxl.xml.constants import REL_NS, SHEET_MAIN_NS
 
 from parakh.files.importer.errors import OversizedWorkbookError
@@ -59,14 +58,14 @@ class XlsxArchive:
 
     def list_relationships(self, source_path: str) -> list[Relationship]:
         """List what the part at `source_path` refers to. An empty path means the package."""
-        directory = posixpath.dirname(source_path)
+        directory, name = posixpath.split(source_path)
         return [
             Relationship(
                 id=element.attrib["Id"],
                 type_name=posixpath.basename(element.attrib["Type"]),
                 path=posixpath.join(directory, element.attrib["Target"].replace("\\", "/")),
             )
-            for element in self.parse_part(get_rels_path(source_path))
+            for element in self.parse_part(posixpath.join(directory, "_rels", f"{name}.rels"))
         ]
 
 
