@@ -1,0 +1,18 @@
+/** The addresses of the scratch installation, passed from the global setup to the tests. */
+export type Installation = {
+  appUrl: string;
+  apiUrl: string;
+  inboxUrl: string;
+  /** Holds the logs of the API and the worker, and the stored files. */
+  directory: string;
+  /** Points a Python process at the same database, Redis and storage. */
+  env: Record<string, string>;
+};
+
+export function publishInstallation(installation: Installation): void {
+  process.env.E2E_INSTALLATION = JSON.stringify(installation);
+}
+
+export function getInstallation(): Installation {
+  return JSON.parse(process.env.E2E_INSTALLATION ?? "");
+}
