@@ -3,7 +3,9 @@ import type { TokenStorage } from "@/services";
 const TOKEN_KEY = "parakh.dev.sessionToken";
 
 /** Tests set these, so that several server stacks can share one bundle. */
-export function readOverride(name: "apiUrl" | "pushGatewayUrl" | "pushPermission"): string | null {
+export function readOverride(
+  name: "apiUrl" | "pushGatewayUrl" | "pushPermission" | "launchPayload",
+): string | null {
   return localStorage.getItem(`parakh.dev.${name}`);
 }
 

@@ -17,7 +17,6 @@ export type ApiTag =
   | "evidence"
   | "files"
   | "hotspots"
-  | "invitations"
   | "members"
   | "offers"
   | "reports"

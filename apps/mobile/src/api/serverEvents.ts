@@ -14,7 +14,7 @@ const TAGS_BY_EVENT_TYPE: Record<ServerEventType, ApiTag[]> = {
   "alert.updated": ALERT_TAGS,
   "file.updated": ["files", "reports", "dashboard", "alerts", "hotspots"],
   "offer.updated": ["offers", "dashboard", "consumers"],
-  "member.updated": ["auth", "brands", "members", "invitations"],
+  "member.updated": ["auth", "brands", "members"],
 };
 
 const listeners = new Set<(event: ServerEvent) => void>();

@@ -1,11 +1,13 @@
+import { useQuery } from "@tanstack/react-query";
 import { Tabs } from "expo-router/js-tabs";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { getUnreadAlertCountOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { Icon, type IconName, playHaptic } from "@/components";
+import { formatUnreadCount } from "@/features/alerts/alertText";
 import { colors, fonts, sizes, spacing, typography } from "@/theme";
 
 const TAB_BAR_HEIGHT = 58;
-const MAX_BADGE_COUNT = 99;
 
 const TABS: { name: string; title: string; icon: IconName; selectedIcon: IconName }[] = [
   { name: "index", title: "Dashboard", icon: "grid-outline", selectedIcon: "grid" },
@@ -18,14 +20,14 @@ const TABS: { name: string; title: string; icon: IconName; selectedIcon: IconNam
 function getBadgeOptions(title: string, count: number) {
   if (count === 0) return { tabBarAccessibilityLabel: title };
   return {
-    tabBarBadge: count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count,
-    tabBarAccessibilityLabel: `${title}, ${count} unread`,
+    tabBarBadge: formatUnreadCount(count),
+    tabBarAccessibilityLabel: `${title}, ${formatUnreadCount(count)} unread`,
   };
 }
 
 export function TabsLayout() {
   const insets = useSafeAreaInsets();
-  const unreadCount = 0;
+  const unreadCount = useQuery(getUnreadAlertCountOptions()).data?.unreadAlertCount ?? 0;
 
   return (
     <Tabs

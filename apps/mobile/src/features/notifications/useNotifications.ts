@@ -1,20 +1,26 @@
-import { useEffect } from "react";
-import { dispatchServerEvent } from "@/api/serverEvents";
-import { useServices } from "@/services";
+import { useEffect, useState } from "react";
+import { dispatchServerEvent, useServerEvent } from "@/api/serverEvents";
+import { type PushMessage, useServices } from "@/services";
+import { createAlertAnnouncer, showBanner } from "./banners";
 import { openPushTarget } from "./openPushTarget";
 import { usePushRegistration } from "./usePushRegistration";
+
+// An alert takes the socket event's path, so that it also refreshes screens and has one banner.
+function handleForegroundPush(message: PushMessage): void {
+  if (message.target?.type === "alert") {
+    dispatchServerEvent({ type: "alert.created", id: message.target.id });
+  } else {
+    showBanner(message);
+  }
+}
 
 /** Mounted with the member's screens, so a tap made before sign-in is handled after it. */
 export function useNotifications(): void {
   const { push } = useServices();
-  usePushRegistration();
+  const [announceAlert] = useState(createAlertAnnouncer);
 
+  usePushRegistration();
+  useServerEvent("alert.created", announceAlert);
+  useEffect(() => push.onReceive(handleForegroundPush), [push]);
   useEffect(() => push.onOpen(({ target }) => openPushTarget(target)), [push]);
-  useEffect(
-    () =>
-      push.onReceive(({ target }) => {
-        if (target?.type === "alert") dispatchServerEvent({ type: "alert.created", id: target.id });
-      }),
-    [push],
-  );
 }
