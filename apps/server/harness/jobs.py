@@ -10,7 +10,7 @@ def run_queued_jobs() -> None:
     """Run every job in the Redis queue, and those that they enqueue. Exceptions propagate."""
     queue_name = app.conf.task_default_queue
     with app.connection_for_read() as connection:
-        queue = SimpleQueue(connection, queue_name)
+        queue = SimpleQueue(connection.default_channel, queue_name)
         while get_redis().llen(queue_name):
             message = queue.get_nowait()
             message.ack()

@@ -8,7 +8,6 @@ from parakh.auth.schemas import (
     LoginInput,
     PasswordInput,
     RedeemLinkInput,
-    SessionResponse,
     SignInLinkInput,
     TokenResponse,
     UserResponse,
@@ -20,7 +19,7 @@ from parakh.core.jobs import enqueue_job
 from parakh.core.rendering import render_template
 from parakh.members import accounts, invitations
 from parakh.members import service as members
-from parakh.members.schemas import ReceivedInvitation, describe_own_member
+from parakh.members.schemas import ReceivedInvitation, SessionResponse, describe_own_member
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 

@@ -3,9 +3,7 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
-from parakh.brands.schemas import BrandResponse
 from parakh.core.schemas import EmailAddress, RequestSchema, Schema
-from parakh.members.schemas import MemberResponse, ReceivedInvitation
 
 Password = Annotated[str, StringConstraints(strip_whitespace=False, max_length=128)]
 
@@ -42,13 +40,3 @@ class UserResponse(Schema):
     id: UUID
     email: str
     has_password: bool
-
-
-class SessionResponse(Schema):
-    user: UserResponse
-    member: MemberResponse | None
-    brand: BrandResponse | None
-    invitations: list[ReceivedInvitation]
-    is_current_password_required: bool = Field(
-        description="Whether PUT /auth/password needs currentPassword now."
-    )

@@ -3,6 +3,7 @@
 import asyncio
 from typing import NoReturn
 
+import anyio
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from fastapi.concurrency import run_in_threadpool
 from pydantic import BaseModel, ValidationError
@@ -42,16 +43,16 @@ async def stream_events(socket: WebSocket) -> None:
 
 
 async def _serve_socket(socket: WebSocket) -> None:
-    async with asyncio.timeout(_AUTHENTICATION_TIMEOUT_SECONDS):
+    with anyio.fail_after(_AUTHENTICATION_TIMEOUT_SECONDS):
         token = _AuthenticationMessage.model_validate_json(await _receive_text(socket)).token
     member = await _authenticate_socket(socket, token)
 
     hub: EventHub = socket.state.event_hub
     with hub.subscribe(member.brand_id) as queue:
         queue.put_nowait(READY_MESSAGE)
-        async with asyncio.TaskGroup() as tasks:
-            tasks.create_task(_forward_events(socket, queue, member, token))
-            tasks.create_task(_answer_pings(socket))
+        async with anyio.create_task_group() as tasks:
+            tasks.start_soon(_forward_events, socket, queue, member, token)
+            tasks.start_soon(_answer_pings, socket)
 
 
 async def _forward_events(

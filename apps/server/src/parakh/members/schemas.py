@@ -4,6 +4,8 @@ from uuid import UUID
 from pydantic import Field
 
 from parakh.auth.models import PushPlatform, UserSession
+from parakh.auth.schemas import UserResponse
+from parakh.brands.schemas import BrandResponse
 from parakh.core.schemas import EmailAddress, RequestSchema, Schema
 from parakh.members.models import Member, Role
 
@@ -49,6 +51,16 @@ class InvitationResponse(Schema):
 
 class ReceivedInvitation(InvitationResponse):
     brand_name: str
+
+
+class SessionResponse(Schema):
+    user: UserResponse
+    member: MemberResponse | None
+    brand: BrandResponse | None
+    invitations: list[ReceivedInvitation]
+    is_current_password_required: bool = Field(
+        description="Whether PUT /auth/password needs currentPassword now."
+    )
 
 
 def describe_own_member(member: Member, user_session: UserSession) -> MemberResponse:
