@@ -8,6 +8,7 @@ from fastapi import Depends, Query
 
 from parakh.core.clock import get_india_midnight, get_india_today
 from parakh.core.errors import InvalidInputError
+from parakh.core.formatting import format_date
 from parakh.core.schemas import CalendarDate
 
 MAX_DAY_COUNT = 366
@@ -38,6 +39,15 @@ def get_recent_days(day_count: int) -> DateRange:
     """Return the range of `day_count` days that ends today."""
     today = get_india_today()
     return DateRange(today - timedelta(days=day_count - 1), today)
+
+
+def format_date_range(date_range: DateRange) -> str:
+    """Return "1 Oct – 31 Dec 2026", with both years when they differ."""
+    first_day, last_day = date_range.first_day, date_range.last_day
+    if first_day == last_day:
+        return format_date(first_day)
+    start = format_date(first_day).removesuffix(f" {last_day.year}")
+    return f"{start} – {format_date(last_day)}"
 
 
 def validate_date_range(

@@ -2,6 +2,7 @@
 
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 
+from parakh.core.date_range import format_date_range
 from parakh.core.formatting import format_count, format_date, format_date_time, format_rupees
 
 _environment = Environment(
@@ -14,6 +15,7 @@ _environment = Environment(
 _environment.filters.update(
     format_count=format_count,
     format_date=format_date,
+    format_date_range=format_date_range,
     format_date_time=format_date_time,
     format_rupees=format_rupees,
 )

@@ -23,7 +23,6 @@
       font-size: 9.5pt;
       line-height: 1.45;
       -webkit-print-color-adjust: exact;
-      print-color-adjust: exact;
     }
     body { margin: 0; overflow-wrap: anywhere; }
     h1 { margin: 7mm 0 0; font-size: 22pt; line-height: 1.2; }

@@ -1,0 +1,88 @@
+"""Counterfeit reports per lakh units sold."""
+
+from dataclasses import dataclass
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from parakh.alerts.filters import build_alert_condition
+from parakh.alerts.models import CounterfeitReport
+from parakh.files import catalog
+from parakh.files.models import DailySales
+from parakh.reports import sales
+from parakh.reports.criteria import ReportCriteria
+from parakh.reports.schemas import ProductFigures
+from parakh.zones.models import Zone
+
+LAKH = 100_000
+# Below this, one report moves the rate by more than 10.
+MINIMUM_UNITS = 10_000
+
+
+@dataclass(frozen=True)
+class ZoneSales:
+    units_by_zone: dict[Zone | None, int]
+    state_coverage: float | None
+
+
+def compute_rate(report_count: int, units_sold: int) -> float | None:
+    return report_count * LAKH / units_sold if units_sold >= MINIMUM_UNITS else None
+
+
+def summarize_zone_sales(session: Session, criteria: ReportCriteria) -> ZoneSales:
+    rows = session.execute(
+        select(DailySales.zone, func.sum(DailySales.units_sold), func.sum(DailySales.row_count))
+        .where(sales.build_daily_sales_condition(criteria))
+        .group_by(DailySales.zone)
+    ).all()
+    total_row_count = sum(row_count for _, _, row_count in rows)
+    located_row_count = sum(row_count for zone, _, row_count in rows if zone)
+    return ZoneSales(
+        units_by_zone={zone: int(units_sold) for zone, units_sold, _ in rows},
+        state_coverage=located_row_count / total_row_count if total_row_count else None,
+    )
+
+
+def list_reported_products(session: Session, criteria: ReportCriteria) -> list[ProductFigures]:
+    """List the SKUs with the most reports inside India."""
+    # The collation is that of the files' SKUs, so both sides are lower-cased alike.
+    sku_key = func.lower(CounterfeitReport.product_sku.collate("C"))
+    rows = session.execute(
+        select(sku_key, func.min(CounterfeitReport.product_sku.collate("C")), func.count())
+        .where(
+            build_alert_condition(criteria.alert_filter),
+            CounterfeitReport.zone.is_not(None),
+            CounterfeitReport.product_sku.is_not(None),
+        )
+        .group_by(sku_key)
+        .order_by(func.count().desc(), sku_key)
+        .limit(sales.TOP_PRODUCT_COUNT)
+    ).all()
+    if not rows:
+        return []
+    units_by_key = _count_units_by_sku_key(session, criteria, [key for key, _, _ in rows])
+    skus = [sku for _, sku, _ in rows]
+    names = catalog.find_product_names(session, brand_id=criteria.brand_id, skus=skus)
+    return [
+        ProductFigures(
+            sku=sku,
+            name=names.get(sku),
+            report_count=report_count,
+            units_sold=units_by_key[key],
+            rate=compute_rate(report_count, units_by_key[key]),
+        )
+        for key, sku, report_count in rows
+    ]
+
+
+def _count_units_by_sku_key(
+    session: Session, criteria: ReportCriteria, sku_keys: list[str]
+) -> dict[str, int]:
+    product_sales = sales.select_product_sales(criteria).columns
+    sku_key = func.lower(product_sales.sku)
+    rows = session.execute(
+        select(sku_key, func.sum(product_sales.units_sold))
+        .where(sku_key.in_(sku_keys))
+        .group_by(sku_key)
+    )
+    return dict.fromkeys(sku_keys, 0) | {key: int(units_sold) for key, units_sold in rows}
