@@ -1,5 +1,1 @@
-import { Screen, ScreenHeader } from "@/components";
-
-export default function FilesRoute() {
-  return <Screen isTab header={<ScreenHeader title="Files" />} />;
-}
+export { FilesScreen as default } from "@/features/files/FilesScreen";

@@ -36,13 +36,13 @@ def read_xls_sheets(content: bytes) -> Iterator[Sheet]:
                 book.unload_sheet(sheet_index)
     # xlrd reports a damaged file with whichever exception its parser happens to meet.
     except Exception as error:
-        if isinstance(error, xlrd.XLRDError) and "encrypted" in str(error):
+        if isinstance(error, xlrd.biffh.XLRDError) and "encrypted" in str(error):
             raise EncryptedWorkbookError from error
         raise UnreadableWorkbookError from error
 
 
 def _read_rows(book: xlrd.Book, sheet: xlrd.sheet.Sheet) -> Iterator[list[_XlsCell]]:
-    number_formats = {
+    number_formats: dict[int | None, str | None] = {
         style.xf_index: book.format_map[style.format_key].format_str for style in book.xf_list
     }
     for row in sheet.get_rows():

@@ -1,0 +1,1 @@
+export { FileDetailScreen as default } from "@/features/files/FileDetailScreen";

@@ -1,0 +1,26 @@
+import { router } from "expo-router";
+import type { ProductFileResponse } from "@/api/generated";
+import { IconTile, ListRow } from "@/components";
+import { formatShortDate } from "@/lib/dates";
+import { formatCount, joinFacts } from "@/lib/text";
+import { FileStatusBadge } from "./FileStatusBadge";
+import { getStatusDisplay, isLeftOut, isUnfinished } from "./fileStatus";
+
+export function FileRow({ file }: { file: ProductFileResponse }) {
+  const facts = joinFacts(
+    formatShortDate(file.uploadedAt),
+    isUnfinished(file) ? "Reading the rows…" : formatCount(file.rowCount, "row"),
+    file.errorCount > 0 ? formatCount(file.errorCount, "error") : null,
+  );
+  return (
+    <ListRow
+      title={file.fileName}
+      subtitle={isLeftOut(file) ? `${facts}\nNot in reports: repeats an earlier file` : facts}
+      subtitleLines={4}
+      leading={<IconTile icon="document-text-outline" tone={getStatusDisplay(file).tone} />}
+      trailing={<FileStatusBadge file={file} />}
+      hasChevron={false}
+      onPress={() => router.push(`/files/${file.id}`)}
+    />
+  );
+}

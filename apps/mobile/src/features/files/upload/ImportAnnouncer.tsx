@@ -1,0 +1,38 @@
+import { router } from "expo-router";
+import { useEffect } from "react";
+import { isNotFound } from "@/api/components/QueryView";
+import type { ProductFileResponse } from "@/api/generated";
+import { showToast } from "@/components";
+import { formatCount, joinFacts } from "@/lib/text";
+import { isLeftOut, isUnfinished } from "../fileStatus";
+import { OverlapSheet } from "../OverlapSheet";
+import { invalidateFileData, useFile } from "../queries";
+import { stopAwaitingFile } from "./uploadStore";
+
+/** Tells the admin how an upload ended, or asks what to do when it repeats an earlier file. */
+export function ImportAnnouncer({ fileId }: { fileId: string }) {
+  const { data: file, error } = useFile(fileId);
+  const isDeleted = isNotFound(error);
+
+  useEffect(() => {
+    if (isDeleted) return stopAwaitingFile(fileId);
+    if (!file || isUnfinished(file) || isLeftOut(file)) return;
+    stopAwaitingFile(fileId);
+    showResult(file);
+    void invalidateFileData();
+  }, [file, fileId, isDeleted]);
+
+  if (!file || !isLeftOut(file)) return null;
+  return <OverlapSheet file={file} isVisible onClose={() => stopAwaitingFile(fileId)} />;
+}
+
+function showResult({ id, fileName, status, rowCount, errorCount }: ProductFileResponse): void {
+  const onPress = () => router.push(`/files/${id}`);
+  if (status === "failed") {
+    showToast({ tone: "error", title: `${fileName} failed`, message: "Tap to see why.", onPress });
+    return;
+  }
+  const errors = errorCount > 0 ? `${formatCount(errorCount, "row")} to correct` : null;
+  const message = joinFacts(`${formatCount(rowCount, "row")} loaded`, errors);
+  showToast({ title: `${fileName} is ready`, message, onPress });
+}
