@@ -14,7 +14,7 @@ from seed.catalog import PRODUCTS
 from seed.demo import Demo
 from seed.photos import draw_product_photo
 
-_IMAGE_SIZE = (1200, 600)
+_IMAGE_SIZE = (1260, 500)
 _PRODUCT_COLORS = {product.sku: product.color for product in PRODUCTS}
 
 

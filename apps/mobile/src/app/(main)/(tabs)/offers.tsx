@@ -1,5 +1,1 @@
-import { Screen, ScreenHeader } from "@/components";
-
-export default function OffersRoute() {
-  return <Screen isTab header={<ScreenHeader title="Offers" />} />;
-}
+export { OffersScreen as default } from "@/features/offers/OffersScreen";

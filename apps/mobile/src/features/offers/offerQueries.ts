@@ -1,0 +1,41 @@
+import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { invalidateTags, queryClient } from "@/api";
+import type { OfferResponse } from "@/api/generated";
+import {
+  getOfferOptions,
+  getOfferQueryKey,
+  getOfferSummaryOptions,
+} from "@/api/generated/@tanstack/react-query.gen";
+
+// setTimeout fires at once when its delay overflows 32 bits, which is about 25 days.
+const MAX_TIMER_DELAY_MS = 24 * 60 * 60 * 1000;
+
+export function invalidateOffers(): void {
+  void invalidateTags("offers", "dashboard");
+}
+
+/** Shows `offer` on its detail screen at once, and refetches the lists. */
+export function cacheOffer(offer: OfferResponse): void {
+  queryClient.setQueryData(getOfferQueryKey({ path: { offer_id: offer.id } }), offer);
+  invalidateOffers();
+}
+
+export function useOffer(offerId: string) {
+  return useQuery(getOfferOptions({ path: { offer_id: offerId } }));
+}
+
+/** Returns the counts by status, and refetches every offer query when an offer starts or ends. */
+export function useOfferSummary() {
+  const { data: summary, dataUpdatedAt } = useQuery(getOfferSummaryOptions());
+  const secondsUntilNextChange = summary?.secondsUntilNextChange ?? null;
+
+  useEffect(() => {
+    if (secondsUntilNextChange === null) return;
+    const delayMs = dataUpdatedAt + secondsUntilNextChange * 1000 - Date.now();
+    const timer = setTimeout(invalidateOffers, Math.min(delayMs, MAX_TIMER_DELAY_MS));
+    return () => clearTimeout(timer);
+  }, [secondsUntilNextChange, dataUpdatedAt]);
+
+  return summary;
+}
