@@ -13,18 +13,11 @@ type Props = Pick<PressableProps, "accessibilityActions" | "onAccessibilityActio
   alert: AlertResponse;
   /** Defaults to the report's date. Under a day heading, pass its time instead. */
   timeLabel?: string;
-  /** Defaults to opening the alert. */
-  onPress?: () => void;
 };
-
-export function openAlert(alertId: string) {
-  router.push(`/alerts/${alertId}`);
-}
 
 export function AlertRow({
   alert,
   timeLabel = formatShortDate(alert.reportedAt),
-  onPress = () => openAlert(alert.id),
   ...accessibilityProps
 }: Props) {
   const title = formatAlertTitle(alert);
@@ -34,7 +27,7 @@ export function AlertRow({
   return (
     <SpringPressable
       aria-label={(alert.read ? facts : ["Unread", ...facts]).join(", ")}
-      onPress={() => onPress()}
+      onPress={() => router.push(`/alerts/${alert.id}`)}
       style={styles.row}
       {...accessibilityProps}
     >

@@ -10,9 +10,7 @@ export function AlertThumbnail({ path }: { path: string | null }) {
   return (
     <View aria-hidden style={styles.frame}>
       <Icon name={path ? "image-outline" : "cube-outline"} tone="muted" />
-      {path && (
-        <AuthenticatedImage path={path} recyclingKey={path} style={StyleSheet.absoluteFill} />
-      )}
+      {path && <AuthenticatedImage path={path} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

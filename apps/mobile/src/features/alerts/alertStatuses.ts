@@ -34,14 +34,14 @@ export const STATUS_DISPLAYS: Record<AlertStatus, StatusDisplay> = {
   },
 };
 
-/** The statuses that an admin is offered in each status, with the usual next step last. */
+/** The statuses that an admin is offered in each status. */
 export const NEXT_STATUSES: Record<AlertStatus, readonly AlertStatus[]> = {
   new: ["dismissed", "confirmed", "investigating"],
   investigating: ["dismissed", "confirmed"],
   confirmed: ["dismissed", "investigating"],
-  dismissed: ["confirmed", "investigating"],
+  dismissed: ["new", "confirmed", "investigating"],
 };
 
-export function isAlertStatus(value: unknown): value is AlertStatus {
-  return ALERT_STATUSES.some((status) => status === value);
+export function formatStatusChange(status: AlertStatus): string {
+  return `Marked as ${STATUS_DISPLAYS[status].label.toLowerCase()}`;
 }

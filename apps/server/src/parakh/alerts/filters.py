@@ -1,10 +1,10 @@
 """The one definition of which reports a list, a chart, a map or an export covers."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, func, or_, select
+from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, and_, any_, func, literal, or_, select
 from sqlalchemy.orm import Session
 
 from parakh.alerts.models import AlertStatus, CounterfeitReport
@@ -66,6 +66,11 @@ def build_alert_condition(alert_filter: AlertFilter) -> ColumnElement[bool]:
     if alert_filter.search:
         conditions.append(_build_search_condition(alert_filter.brand_id, alert_filter.search))
     return and_(*conditions)
+
+
+def match_alert_ids(alert_ids: Iterable[UUID]) -> ColumnElement[bool]:
+    # One array parameter, since a statement takes at most 65,535 parameters.
+    return CounterfeitReport.id == any_(literal(list(alert_ids), ARRAY(Uuid)))
 
 
 def select_alerts(alert_filter: AlertFilter) -> Select[CounterfeitReport]:

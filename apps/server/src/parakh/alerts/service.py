@@ -3,10 +3,10 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, Uuid, any_, insert, literal, select, update
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Select, insert, select, update
 from sqlalchemy.orm import Session, joinedload
 
+from parakh.alerts.filters import match_alert_ids
 from parakh.alerts.models import AlertHistoryEntry, AlertStatus, CounterfeitReport
 from parakh.alerts.read_state import build_unread_condition
 from parakh.alerts.schemas import (
@@ -47,7 +47,7 @@ def describe_alerts(
     unread_ids = set(
         session.scalars(
             select(CounterfeitReport.id)
-            .where(CounterfeitReport.id.in_([report.id for report in reports]))
+            .where(match_alert_ids(report.id for report in reports))
             .where(build_unread_condition(session, member=member))
         )
     )
@@ -92,8 +92,7 @@ def update_alerts(
 
     An alert that already has `status` gets a history entry only if there is a `note`.
     """
-    # One array parameter, since a statement takes at most 65,535 parameters.
-    is_selected = CounterfeitReport.id == any_(literal(list(alert_ids), ARRAY(Uuid)))
+    is_selected = match_alert_ids(alert_ids)
     rows = session.execute(
         select(CounterfeitReport.id, CounterfeitReport.status)
         .where(CounterfeitReport.brand_id == author.brand_id, is_selected)

@@ -1,5 +1,1 @@
-import { Screen, ScreenHeader } from "@/components";
-
-export default function AlertsRoute() {
-  return <Screen isTab header={<ScreenHeader title="Alerts" />} />;
-}
+export { AlertsScreen as default } from "@/features/alerts/AlertsScreen";

@@ -1,0 +1,55 @@
+import { keepPreviousData, useMutation } from "@tanstack/react-query";
+import { getErrorMessage, invalidateTags, queryClient, useCursorList } from "@/api";
+import type { ListAlertsData } from "@/api/generated";
+import {
+  getAlertQueryKey,
+  listAlertsInfiniteOptions,
+  markAllAlertsReadMutation,
+  updateAlertMutation,
+} from "@/api/generated/@tanstack/react-query.gen";
+import { showToast } from "@/components";
+import { formatStatusChange } from "./alertStatuses";
+
+export type AlertQuery = NonNullable<ListAlertsData["query"]>;
+
+export function showErrorToast(error: unknown) {
+  showToast({ tone: "error", message: getErrorMessage(error) });
+}
+
+export function useAlertList(query: AlertQuery) {
+  return useCursorList(listAlertsInfiniteOptions({ query }), {
+    placeholderData: keepPreviousData,
+    meta: { isCachedOffline: !query.search },
+  });
+}
+
+/** Sets an alert's status, adds a note, or both. The caller shows a failure. */
+export function useTriageAlert() {
+  return useMutation({
+    ...updateAlertMutation(),
+    onSuccess: (alert, { path, body }) => {
+      queryClient.setQueryData(getAlertQueryKey({ path }), alert);
+      showToast({ message: body.status ? formatStatusChange(body.status) : "Note added" });
+      void invalidateAlertQueries();
+    },
+  });
+}
+
+export function useSetAlertRead() {
+  return useMutation({ ...updateAlertMutation(), onSuccess: invalidateAlertQueries });
+}
+
+export function useMarkAllRead() {
+  return useMutation({
+    ...markAllAlertsReadMutation(),
+    onSuccess: async () => {
+      await invalidateAlertQueries();
+      showToast({ message: "All alerts marked as read" });
+    },
+    onError: showErrorToast,
+  });
+}
+
+export function invalidateAlertQueries() {
+  return invalidateTags("alerts", "dashboard", "reports", "hotspots");
+}
