@@ -1,3 +1,4 @@
+import { z } from "zod";
 import { formatDateRange } from "./dates";
 import { addDays, countDaysBetween, DATE_FORMAT, getIndiaToday, parseDate } from "./indiaTime";
 import { formatCount, joinFacts } from "./text";
@@ -106,4 +107,12 @@ export function validateRange(range: DateRange): string | null {
     return `A range can cover up to ${MAX_RANGE_DAYS} days. This one covers ${formatCount(dayCount, "day")}.`;
   }
   return null;
+}
+
+const rangeSchema = z.object({ from: z.iso.date(), to: z.iso.date() });
+
+/** Reads `from` and `to` from route parameters; null unless they form a valid range. */
+export function parseRange(params: unknown): DateRange | null {
+  const range = rangeSchema.safeParse(params).data;
+  return range && validateRange(range) === null ? range : null;
 }

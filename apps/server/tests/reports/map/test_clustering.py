@@ -1,6 +1,5 @@
 import math
 from itertools import combinations
-from uuid import uuid4
 
 from hypothesis import given
 from hypothesis import strategies as st
@@ -8,8 +7,8 @@ from hypothesis import strategies as st
 from parakh.reports.map.clustering import ReportGroup, cluster_groups
 
 
-def build_group(lat, lng, report_count=1, city="Pune"):
-    return ReportGroup(uuid4(), city, report_count, lat, lng, lat, lng, lat, lng)
+def build_group(lat, lng, report_count=1, first_sequence_number=1):
+    return ReportGroup(first_sequence_number, report_count, lat, lng, lat, lng, lat, lng)
 
 
 def project_group(group):
@@ -37,12 +36,12 @@ def test_no_two_clusters_overlap(groups, spacing):
     assert all(math.dist(*pair) > spacing * 0.999 for pair in combinations(points, 2))
 
 
-def test_cluster_takes_the_position_and_city_of_its_largest_group():
-    groups = [build_group(18.5, 73.9, 2, "Pune"), build_group(19.1, 72.9, 9, "Mumbai")]
+def test_cluster_takes_the_position_and_first_report_of_its_largest_group():
+    groups = [build_group(18.5, 73.9, 2, 1), build_group(19.1, 72.9, 9, 3)]
 
     [cluster] = cluster_groups(groups, spacing=3)
 
-    assert (cluster.city, cluster.lat, cluster.lng) == ("Mumbai", 19.1, 72.9)
+    assert (cluster.first_sequence_number, cluster.lat, cluster.lng) == (3, 19.1, 72.9)
 
 
 def test_cluster_bounds_enclose_all_its_groups():

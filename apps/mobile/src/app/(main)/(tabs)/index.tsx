@@ -1,5 +1,1 @@
-import { Screen, ScreenHeader } from "@/components";
-
-export default function DashboardRoute() {
-  return <Screen isTab header={<ScreenHeader title="Dashboard" />} />;
-}
+export { DashboardScreen as default } from "@/features/dashboard/DashboardScreen";

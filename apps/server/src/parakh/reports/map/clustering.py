@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import NamedTuple
-from uuid import UUID
 
 import numpy as np
 from numpy.typing import ArrayLike, NDArray
@@ -27,10 +26,9 @@ class Viewport:
 
 
 class ReportGroup(NamedTuple):
-    """Nearby reports: their mean position, their bounding box and the id of any one of them."""
+    """Nearby reports: their mean position and their bounding box."""
 
-    report_id: UUID
-    city: str
+    first_sequence_number: int
     report_count: int
     lat: float
     lng: float
@@ -63,8 +61,8 @@ def get_marker_spacing(viewport: Viewport) -> float:
 def cluster_groups(groups: Sequence[ReportGroup], *, spacing: float) -> list[ReportGroup]:
     """Let each group, largest first, absorb the remaining groups within `spacing` degrees.
 
-    A cluster keeps the position and city of its largest group. A mean position could fall in the
-    sea, or move two clusters within `spacing` of each other.
+    A cluster keeps the position and first report of its largest group. A mean position could
+    fall in the sea, or move two clusters within `spacing` of each other.
     """
     ordered = sorted(groups, key=lambda group: (-group.report_count, group.lat, group.lng))
     x = np.array([group.lng for group in ordered])

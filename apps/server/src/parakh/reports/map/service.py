@@ -1,4 +1,5 @@
 from dataclasses import replace
+from uuid import UUID
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
@@ -11,7 +12,7 @@ from parakh.zones.schemas import describe_zone_risks
 
 # Five decimal places are about a metre.
 COORDINATE_DIGITS = 5
-GRID_CELLS_PER_SPACING = 2
+GRID_CELLS_PER_SPACING = 4
 
 
 def get_zone_map(
@@ -21,9 +22,10 @@ def get_zone_map(
     spacing = get_marker_spacing(viewport)
     viewport_filter = replace(alert_filter, bounding_box=viewport.bounds)
     groups = _group_reports(session, viewport_filter, spacing / GRID_CELLS_PER_SPACING)
+    clusters = cluster_groups(groups, spacing=spacing)
     return ZoneMapResponse(
         zones=describe_zone_risks(report_counts),
-        markers=[_describe_marker(group) for group in cluster_groups(groups, spacing=spacing)],
+        markers=_describe_markers(session, alert_filter.brand_id, clusters),
         outside_india_count=report_counts[None],
     )
 
@@ -31,12 +33,11 @@ def get_zone_map(
 def _group_reports(
     session: Session, alert_filter: AlertFilter, cell_size: float
 ) -> list[ReportGroup]:
-    """Aggregate by grid cell and city, so that the row count does not grow with the reports."""
+    """Aggregate by grid cell, so that the row count does not grow with the number of reports."""
     lat, lng = CounterfeitReport.lat, CounterfeitReport.lng
     rows = session.execute(
         select(
-            func.array_agg(CounterfeitReport.id)[1],
-            CounterfeitReport.city,
+            func.min(CounterfeitReport.sequence_number),
             func.count(),
             func.avg(lat),
             func.avg(lng),
@@ -46,28 +47,45 @@ def _group_reports(
             func.max(lng),
         )
         .where(build_alert_condition(alert_filter), CounterfeitReport.zone.is_not(None))
-        .group_by(func.floor(lat / cell_size), func.floor(lng / cell_size), CounterfeitReport.city)
+        .group_by(func.floor(lat / cell_size), func.floor(lng / cell_size))
     )
     return [ReportGroup._make(row) for row in rows]
 
 
-def _describe_marker(group: ReportGroup) -> MapMarker:
+def _describe_markers(
+    session: Session, brand_id: UUID, clusters: list[ReportGroup]
+) -> list[MapMarker]:
+    # A second query, because aggregating ids and cities makes PostgreSQL sort every report.
+    clusters_by_number = {cluster.first_sequence_number: cluster for cluster in clusters}
+    first_reports = session.execute(
+        select(CounterfeitReport.sequence_number, CounterfeitReport.id, CounterfeitReport.city)
+        .where(CounterfeitReport.brand_id == brand_id)
+        .where(CounterfeitReport.sequence_number.in_(clusters_by_number))
+        .order_by(CounterfeitReport.sequence_number)
+    )
+    return [
+        _describe_marker(clusters_by_number[number], report_id, city or "")
+        for number, report_id, city in first_reports
+    ]
+
+
+def _describe_marker(cluster: ReportGroup, report_id: UUID, city: str) -> MapMarker:
     return MapMarker(
-        id=group.report_id,
-        lat=round(group.lat, COORDINATE_DIGITS),
-        lng=round(group.lng, COORDINATE_DIGITS),
-        city=group.city,
-        report_count=group.report_count,
-        bounds=_describe_bounds(group) if group.report_count > 1 else None,
+        id=report_id,
+        lat=round(cluster.lat, COORDINATE_DIGITS),
+        lng=round(cluster.lng, COORDINATE_DIGITS),
+        city=city,
+        report_count=cluster.report_count,
+        bounds=_describe_bounds(cluster) if cluster.report_count > 1 else None,
     )
 
 
-def _describe_bounds(group: ReportGroup) -> MarkerBounds:
+def _describe_bounds(cluster: ReportGroup) -> MarkerBounds:
     # The margin keeps every report inside the rounded box, which the app uses as a list filter.
     margin = 10**-COORDINATE_DIGITS
     return MarkerBounds(
-        south=round(group.south - margin, COORDINATE_DIGITS),
-        west=round(group.west - margin, COORDINATE_DIGITS),
-        north=round(group.north + margin, COORDINATE_DIGITS),
-        east=round(group.east + margin, COORDINATE_DIGITS),
+        south=round(cluster.south - margin, COORDINATE_DIGITS),
+        west=round(cluster.west - margin, COORDINATE_DIGITS),
+        north=round(cluster.north + margin, COORDINATE_DIGITS),
+        east=round(cluster.east + margin, COORDINATE_DIGITS),
     )

@@ -1,0 +1,1 @@
+export { ZoneMapScreen as default } from "@/features/map/ZoneMapScreen";

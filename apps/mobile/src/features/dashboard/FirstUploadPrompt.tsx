@@ -1,0 +1,32 @@
+import { Card, EmptyState } from "@/components";
+import { useUploadFile } from "@/features/files/useUploadFile";
+import { useIsAdmin } from "@/features/session";
+
+export function FirstUploadPrompt() {
+  const isAdmin = useIsAdmin();
+  const { pickAndUpload, isDisabled } = useUploadFile();
+
+  return (
+    <Card padding="none">
+      {isAdmin ? (
+        <EmptyState
+          icon="cloud-upload-outline"
+          title="Upload your first product file"
+          message="An Excel sheet of your sales fills your reports and names the products in your alerts."
+          action={{
+            label: "Upload a file",
+            icon: "add",
+            isDisabled,
+            onPress: pickAndUpload,
+          }}
+        />
+      ) : (
+        <EmptyState
+          icon="folder-open-outline"
+          title="No product files yet"
+          message="Sales reports appear once an admin uploads your first product file."
+        />
+      )}
+    </Card>
+  );
+}

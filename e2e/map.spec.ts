@@ -1,0 +1,103 @@
+import type { Locator, Page } from "@playwright/test";
+import { riskColors } from "../apps/mobile/src/theme/colors";
+import { expect, openApp, test } from "./support";
+import { postReport } from "./support/alerts";
+
+type Point = { x: number; y: number };
+
+const MUMBAI = { lat: 19.0728, lng: 72.8826 };
+const PUNE = { lat: 18.5196, lng: 73.8553 };
+
+function findButton(page: Page, name: string): Locator {
+  return page.getByRole("button", { name, exact: true });
+}
+
+async function getCentre(locator: Locator): Promise<Point> {
+  const box = await locator.boundingBox();
+  if (!box) throw new Error("The element is not visible.");
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+/** Puts fingers down at the first frame's points, moves them through the rest, and lifts them. */
+async function performTouch(page: Page, getFrame: (progress: number) => Point[]): Promise<void> {
+  const stepCount = 20;
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= stepCount; step++) {
+    const type = step === 0 ? "touchStart" : "touchMove";
+    const touchPoints = getFrame(step / stepCount);
+    await session.send("Input.dispatchTouchEvent", { type, touchPoints });
+  }
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+}
+
+test("acceptance 8: five reports in West this month tint it medium", async ({
+  page,
+  admin,
+  consumerApi,
+}) => {
+  for (let index = 0; index < 5; index++) await postReport(consumerApi, MUMBAI);
+
+  await openApp(page, admin);
+  await findButton(page, "Menu").click();
+  await findButton(page, "Zone map").click();
+
+  await expect(findButton(page, "West, 5 reports, risk medium")).toBeVisible();
+  await expect(page.getByTestId("outline-map").getByTestId("zone-West")).toHaveAttribute(
+    "fill",
+    new RegExp(`^${riskColors.medium}`),
+  );
+});
+
+test("a new report appears on the open map, and its marker opens it", async ({
+  page,
+  admin,
+  consumerApi,
+}) => {
+  await openApp(page, admin, "/map");
+  await expect(page.getByText("No reports")).toBeVisible();
+
+  const reportId = await postReport(consumerApi);
+
+  await findButton(page, "Report in Bengaluru").tap();
+  await expect(page).toHaveURL(new RegExp(`/alerts/${reportId}`));
+});
+
+test("a cluster splits, and reports at one point open as a list", async ({
+  page,
+  admin,
+  consumerApi,
+}) => {
+  for (const location of [MUMBAI, MUMBAI, PUNE]) await postReport(consumerApi, location);
+  await openApp(page, admin, "/map");
+
+  await findButton(page, "3 reports near Mumbai").click();
+  await expect(findButton(page, "Report in Pune")).toBeVisible();
+  await findButton(page, "2 reports near Mumbai").click();
+
+  await expect(page.getByText("Mumbai · West")).toHaveCount(2);
+  await expect(page.getByText("Pune · West")).toHaveCount(0);
+});
+
+test("the map follows a drag and a pinch, and a tap opens a zone", async ({
+  page,
+  admin,
+  consumerApi,
+}) => {
+  for (const location of [MUMBAI, MUMBAI, PUNE]) await postReport(consumerApi, location);
+  await openApp(page, admin, "/map");
+  const cluster = findButton(page, "3 reports near Mumbai");
+  const start = await getCentre(cluster);
+
+  await performTouch(page, (progress) => [{ x: start.x + 120 * progress, y: start.y }]);
+  await expect.poll(async () => (await getCentre(cluster)).x).toBeGreaterThan(start.x + 80);
+
+  const { x, y } = await getCentre(cluster);
+  await performTouch(page, (progress) =>
+    [-1, 1].map((side) => ({ x: x + side * 10 * 16 ** progress, y })),
+  );
+  await expect(findButton(page, "Report in Pune")).toBeVisible();
+
+  const pune = await getCentre(findButton(page, "Report in Pune"));
+  await page.touchscreen.tap(pune.x + 30, pune.y - 60);
+  await expect(page.getByRole("heading", { name: "West zone" })).toBeVisible();
+});
