@@ -23,13 +23,13 @@ class Groups:
     """The indexes of an array of labels from 0 to n, grouped by label in ascending order."""
 
     def __init__(self, labels: Indexes) -> None:
-        self.sizes = np.bincount(labels)
-        self._order = np.argsort(labels, kind="stable")
-        self._starts = np.cumsum(self.sizes) - self.sizes
+        self._sizes = np.bincount(labels)
+        self._order: Indexes = np.argsort(labels, kind="stable")
+        self._starts: Indexes = np.cumsum(self._sizes) - self._sizes
 
     def get_indexes(self, label: int) -> Indexes:
         start = self._starts[label]
-        return self._order[start : start + self.sizes[label]]
+        return self._order[start : start + self._sizes[label]]
 
     def get_first_indexes(self) -> Indexes:
         return self._order[self._starts]

@@ -18,7 +18,7 @@ Indexes = NDArray[np.intp]
 def to_points(latitudes: ArrayLike, longitudes: ArrayLike) -> Points:
     lat, lng = np.radians(latitudes), np.radians(longitudes)
     axes = [np.cos(lat) * np.cos(lng), np.cos(lat) * np.sin(lng), np.sin(lat)]
-    return EARTH_RADIUS_KM * np.column_stack(axes)
+    return np.column_stack([EARTH_RADIUS_KM * axis for axis in axes])
 
 
 def get_centre(points: Points) -> tuple[float, float]:

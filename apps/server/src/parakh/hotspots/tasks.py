@@ -1,0 +1,21 @@
+from uuid import UUID
+
+from parakh.core.database import begin_session
+from parakh.core.jobs import celery_app, enqueue_job, schedule_job
+from parakh.hotspots import notices
+
+
+@celery_app.task
+def notify_rising_hotspots(brand_id: str) -> None:
+    with begin_session() as session:
+        notices.notify_rising_hotspots(session, brand_id=UUID(brand_id))
+
+
+@celery_app.task
+def enqueue_hotspot_scans() -> None:
+    with begin_session() as session:
+        for brand_id in notices.list_active_brand_ids(session):
+            enqueue_job(session, notify_rising_hotspots, brand_id)
+
+
+schedule_job(enqueue_hotspot_scans, interval_seconds=60)

@@ -1,0 +1,1 @@
+export { HotspotScreen as default } from "@/features/hotspots/HotspotScreen";

@@ -1,0 +1,1 @@
+export { HotspotsScreen as default } from "@/features/hotspots/HotspotsScreen";

@@ -1,0 +1,22 @@
+import { router } from "expo-router";
+import type { HotspotResponse } from "@/api/generated";
+import { Badge, IconTile, ListRow } from "@/components";
+import type { DateRange } from "@/lib/periods";
+import { joinFacts } from "@/lib/text";
+import { formatHotspotName, formatHotspotSize } from "./hotspotText";
+
+type Props = { hotspot: HotspotResponse; range: DateRange };
+
+export function HotspotRow({ hotspot, range }: Props) {
+  return (
+    <ListRow
+      title={formatHotspotName(hotspot)}
+      subtitle={joinFacts(formatHotspotSize(hotspot), hotspot.topProduct)}
+      leading={<IconTile icon="flame-outline" tone={hotspot.isIncreasing ? "danger" : "warning"} />}
+      trailing={hotspot.isIncreasing && <Badge label="Rising" tone="danger" />}
+      onPress={() =>
+        router.push({ pathname: "/hotspots/[id]", params: { id: hotspot.id, ...range } })
+      }
+    />
+  );
+}

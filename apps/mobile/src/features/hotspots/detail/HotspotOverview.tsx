@@ -1,0 +1,81 @@
+import { StyleSheet, View } from "react-native";
+import type { HotspotDetailResponse } from "@/api/generated";
+import { Badge, SectionHeader, StatTile, Text } from "@/components";
+import { STATUS_DISPLAYS } from "@/features/alerts/alertStatuses";
+import { MiniMap } from "@/features/map/MiniMap";
+import { formatDateRange } from "@/lib/dates";
+import { formatNumber } from "@/lib/numbers";
+import type { DateRange } from "@/lib/periods";
+import { joinFacts } from "@/lib/text";
+import { formatZone } from "@/lib/zones";
+import { spacing } from "@/theme";
+import { formatHotspotName } from "../hotspotText";
+import { TopValuesCard } from "./TopValuesCard";
+import { TrendCard } from "./TrendCard";
+
+export const MAP_HEIGHT = 176;
+
+type Props = { hotspot: HotspotDetailResponse; range: DateRange };
+
+export function HotspotOverview({ hotspot, range }: Props) {
+  const name = formatHotspotName(hotspot);
+  const region = hotspot.state === name ? null : hotspot.state;
+  const zone = hotspot.zone ? `${formatZone(hotspot.zone)} zone` : formatZone(null);
+
+  return (
+    <View style={styles.overview}>
+      <View>
+        <View style={styles.titleRow}>
+          <Text role="heading" variant="title" style={styles.title}>
+            {name}
+          </Text>
+          {hotspot.isIncreasing && <Badge label="Rising" tone="danger" />}
+        </View>
+        <Text variant="secondary" tone="muted">
+          {joinFacts(region, zone, formatDateRange(range.from, range.to))}
+        </Text>
+      </View>
+      <MiniMap
+        points={hotspot.points}
+        height={MAP_HEIGHT}
+        label={`Map of the reports in ${name}`}
+      />
+      <View style={styles.tiles}>
+        <StatTile label="Reports" value={formatNumber(hotspot.reportCount)} isCompact />
+        <StatTile label="People" value={formatNumber(hotspot.reporterCount)} isCompact />
+        <StatTile label="Radius" value={`${hotspot.radiusKm.toFixed(1)} km`} isCompact />
+      </View>
+      <TrendCard trend={hotspot.trend} isIncreasing={hotspot.isIncreasing} />
+      <TopValuesCard label="Top shops" counts={hotspot.topShops} total={hotspot.reportCount} />
+      <TopValuesCard
+        label="Top products"
+        counts={hotspot.topProducts}
+        total={hotspot.reportCount}
+      />
+      <TopValuesCard
+        label="Top batches"
+        counts={hotspot.topBatches}
+        total={hotspot.reportCount}
+        isMono
+      />
+      <View>
+        <SectionHeader title="Reports" />
+        <Text variant="secondary" tone="muted">
+          {joinFacts(
+            ...hotspot.statusCounts.map(
+              ({ status, reportCount }) =>
+                `${formatNumber(reportCount)} ${STATUS_DISPLAYS[status].label.toLowerCase()}`,
+            ),
+          )}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: spacing.md, paddingTop: spacing.sm },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  title: { flex: 1 },
+  tiles: { flexDirection: "row", gap: spacing.sm },
+});

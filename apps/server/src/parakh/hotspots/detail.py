@@ -1,0 +1,83 @@
+"""What a hotspot's screen shows."""
+
+from collections import Counter
+from math import ceil
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from parakh.alerts.filters import match_alert_ids
+from parakh.alerts.models import AlertStatus, CounterfeitReport
+from parakh.core.date_range import DateRange
+from parakh.files import catalog
+from parakh.hotspots.detection import Hotspot
+from parakh.hotspots.period import PeriodHotspots
+from parakh.hotspots.rising import measure_activity
+from parakh.hotspots.schemas import (
+    HotspotDetailResponse,
+    HotspotPoint,
+    HotspotTrend,
+    ProductCount,
+    StatusCount,
+)
+from parakh.hotspots.service import describe_hotspots, find_hotspot
+from parakh.hotspots.tally import count_top_values
+
+TOP_VALUE_COUNT = 5
+MAX_POINT_COUNT = 200
+
+
+def get_hotspot_detail(
+    session: Session, *, brand_id: UUID, hotspot_id: UUID, period: DateRange
+) -> HotspotDetailResponse:
+    found, hotspot = find_hotspot(session, brand_id=brand_id, hotspot_id=hotspot_id, period=period)
+    [summary] = describe_hotspots(session, found, [hotspot])
+    rows = session.execute(
+        select(CounterfeitReport.status, CounterfeitReport.batch, CounterfeitReport.shop_name)
+        .where(match_alert_ids(found.get_report_ids(hotspot)))
+        .order_by(CounterfeitReport.reported_at)
+    ).all()
+    status_counts = Counter(row.status for row in rows)
+    return HotspotDetailResponse(
+        **dict(summary),
+        trend=_get_trend(found, hotspot),
+        top_products=_count_top_products(session, found, hotspot),
+        top_batches=count_top_values((row.batch for row in rows), limit=TOP_VALUE_COUNT),
+        top_shops=count_top_values((row.shop_name for row in rows), limit=TOP_VALUE_COUNT),
+        status_counts=[
+            StatusCount(status=status, report_count=status_counts[status])
+            for status in AlertStatus
+            if status in status_counts
+        ],
+        points=_sample_points(found, hotspot),
+    )
+
+
+def _get_trend(found: PeriodHotspots, hotspot: Hotspot) -> HotspotTrend:
+    ages = found.get_ages(hotspot)
+    counts_by_age, activity = Counter(ages), measure_activity(ages)
+    return HotspotTrend(
+        first_day=found.trend_range.first_day,
+        last_day=found.trend_range.last_day,
+        daily_counts=[counts_by_age[age] for age in reversed(range(found.trend_range.day_count))],
+        recent_count=activity.recent_count,
+        weekly_mean=activity.weekly_mean,
+    )
+
+
+def _count_top_products(
+    session: Session, found: PeriodHotspots, hotspot: Hotspot
+) -> list[ProductCount]:
+    counts = count_top_values(found.reports.skus[hotspot.indexes], limit=TOP_VALUE_COUNT)
+    skus = [count.value for count in counts]
+    names = catalog.find_product_names(session, brand_id=found.brand_id, skus=skus)
+    return [ProductCount(**dict(count), name=names.get(count.value)) for count in counts]
+
+
+def _sample_points(found: PeriodHotspots, hotspot: Hotspot) -> list[HotspotPoint]:
+    latitudes = found.reports.latitudes[hotspot.indexes].tolist()
+    longitudes = found.reports.longitudes[hotspot.indexes].tolist()
+    coordinates = sorted(set(zip(latitudes, longitudes, strict=True)))
+    step = ceil(len(coordinates) / MAX_POINT_COUNT)
+    return [HotspotPoint(lat=lat, lng=lng) for lat, lng in coordinates[::step]]
