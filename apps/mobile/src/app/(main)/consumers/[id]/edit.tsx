@@ -1,0 +1,1 @@
+export { EditConsumerScreen as default } from "@/features/consumers/form/EditConsumerScreen";

@@ -1,0 +1,1 @@
+export { ConsumerScreen as default } from "@/features/consumers/detail/ConsumerScreen";

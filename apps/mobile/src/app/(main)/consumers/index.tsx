@@ -1,0 +1,1 @@
+export { ConsumersScreen as default } from "@/features/consumers/list/ConsumersScreen";

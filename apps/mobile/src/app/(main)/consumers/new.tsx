@@ -1,0 +1,1 @@
+export { NewConsumerScreen as default } from "@/features/consumers/form/NewConsumerScreen";

@@ -1,0 +1,1 @@
+export { NewApiKeyScreen as default } from "@/features/settings/apiKeys/NewApiKeyScreen";

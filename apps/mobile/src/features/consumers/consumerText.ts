@@ -1,0 +1,31 @@
+import type { ConsumerResponse, OccasionResponse } from "@/api/generated";
+import type { IconName } from "@/components";
+import { formatDayDistance, formatShortDate } from "@/lib/dates";
+import { joinFacts } from "@/lib/text";
+import { formatZone } from "@/lib/zones";
+
+export const OCCASION_DISPLAYS = {
+  birthday: { label: "Birthday", icon: "gift-outline" },
+  anniversary: { label: "Anniversary", icon: "heart-outline" },
+} satisfies Record<OccasionResponse["kind"], { label: string; icon: IconName }>;
+
+/** "Birthday in 10 days" */
+export function formatOccasion({ kind, date }: OccasionResponse): string {
+  return `${OCCASION_DISPLAYS[kind].label} ${formatDayDistance(date)}`;
+}
+
+/** "+91 98765 43210" for "+919876543210". */
+export function formatPhone(phone: string): string {
+  return phone.replace(/^(\+91)(\d{5})(\d{5})$/, "$1 $2 $3");
+}
+
+export function formatConsumerLocation({ city, state, zone }: ConsumerResponse): string {
+  return joinFacts(city ?? state, zone && `${formatZone(zone)} zone`);
+}
+
+export function formatConsentChange(consumer: ConsumerResponse): string {
+  if (!consumer.consentChangedAt) return "No consent is on record";
+  const change = consumer.consent ? "Given" : "Withdrawn";
+  const source = consumer.consentSource === "manual" ? "Recorded by an admin" : "Consumer app";
+  return joinFacts(`${change} on ${formatShortDate(consumer.consentChangedAt)}`, source);
+}

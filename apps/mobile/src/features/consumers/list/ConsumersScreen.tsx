@@ -1,0 +1,119 @@
+import { keepPreviousData } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { PagedList, QueryBanner, useCursorList, useIsOffline } from "@/api";
+import { listConsumersInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
+import {
+  Chip,
+  ChipRow,
+  Divider,
+  EmptyState,
+  NoResultsState,
+  RoundButton,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  SkeletonList,
+} from "@/components";
+import { useIsAdmin } from "@/features/session";
+import { spacing } from "@/theme";
+import { GreetingSheet } from "../greeting/GreetingSheet";
+import { ConsumerRow } from "./ConsumerRow";
+
+export function ConsumersScreen() {
+  const isAdmin = useIsAdmin();
+  const isOffline = useIsOffline();
+  const [search, setSearch] = useState("");
+  const [isUpcomingOnly, setIsUpcomingOnly] = useState(false);
+  const [greetedId, setGreetedId] = useState<string | null>(null);
+
+  const query = { search: search || undefined, upcomingOccasions: isUpcomingOnly || undefined };
+  const list = useCursorList(listConsumersInfiniteOptions({ query }), {
+    placeholderData: search && !isOffline ? keepPreviousData : undefined,
+    meta: { isCachedOffline: !search },
+  });
+  const addAction = {
+    label: "Add consumer",
+    icon: "person-add-outline",
+    onPress: () => router.push("/consumers/new"),
+    isDisabled: isOffline,
+  } as const;
+
+  function renderEmptyState() {
+    if (search) return <NoResultsState query={search} onClear={() => setSearch("")} />;
+    if (isUpcomingOnly) {
+      return (
+        <EmptyState
+          icon="gift-outline"
+          title="No occasions coming up"
+          message="Nobody has a birthday or an anniversary in the next 30 days."
+          secondaryAction={{ label: "Show everyone", onPress: () => setIsUpcomingOnly(false) }}
+        />
+      );
+    }
+    return (
+      <EmptyState
+        icon="people-outline"
+        title="No consumers yet"
+        message="People appear here when they join your consumer app, or when an admin adds them."
+        action={isAdmin ? { ...addAction, label: "Add your first consumer" } : undefined}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Consumers"
+          onBack={router.back}
+          right={isAdmin && <RoundButton {...addAction} />}
+        />
+      }
+      banner={<QueryBanner query={list} />}
+    >
+      <View style={styles.filters}>
+        <SearchField
+          placeholder="Search name, email, phone or city"
+          value={search}
+          onSearch={setSearch}
+        />
+        <ChipRow isInset>
+          <Chip label="All" isSelected={!isUpcomingOnly} onPress={() => setIsUpcomingOnly(false)} />
+          <Chip
+            label="Upcoming occasions"
+            icon="gift-outline"
+            isSelected={isUpcomingOnly}
+            onPress={() => setIsUpcomingOnly(true)}
+          />
+        </ChipRow>
+      </View>
+      <PagedList
+        // A new filter starts at the top of its list.
+        key={`${isUpcomingOnly}:${search}`}
+        list={list}
+        skeleton={<SkeletonList rowCount={9} leadingSize={40} />}
+        empty={renderEmptyState()}
+        errorTitle="Couldn’t load your consumers"
+        keyExtractor={(consumer) => consumer.id}
+        ItemSeparatorComponent={Divider}
+        renderItem={({ item }) => (
+          <ConsumerRow
+            consumer={item}
+            onGreet={isUpcomingOnly && item.canGreet ? () => setGreetedId(item.id) : undefined}
+            isGreetingDisabled={isOffline}
+          />
+        )}
+      />
+      <GreetingSheet
+        consumer={list.items?.find(({ id }) => id === greetedId)}
+        onClose={() => setGreetedId(null)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+});

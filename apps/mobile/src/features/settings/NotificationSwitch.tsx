@@ -1,0 +1,26 @@
+import { useMutation } from "@tanstack/react-query";
+import { getErrorMessage, invalidateTags, useIsOffline } from "@/api";
+import { updateOwnMemberMutation } from "@/api/generated/@tanstack/react-query.gen";
+import { SwitchRow, showToast } from "@/components";
+import { useSession } from "@/features/session";
+
+export function NotificationSwitch() {
+  const { member } = useSession();
+  const isOffline = useIsOffline();
+  const update = useMutation({
+    ...updateOwnMemberMutation(),
+    onSuccess: () => invalidateTags("auth"),
+    onError: (error) => showToast({ tone: "error", message: getErrorMessage(error) }),
+  });
+  const pendingValue = update.isPending ? update.variables.body.notificationsEnabled : null;
+
+  return (
+    <SwitchRow
+      title="Counterfeit alerts"
+      subtitle="By push, or by email when push can’t reach you."
+      value={pendingValue ?? member.notificationsEnabled}
+      onValueChange={(notificationsEnabled) => update.mutate({ body: { notificationsEnabled } })}
+      isDisabled={isOffline || update.isPending}
+    />
+  );
+}

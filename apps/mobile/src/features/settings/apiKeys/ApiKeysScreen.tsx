@@ -1,0 +1,83 @@
+import { router } from "expo-router";
+import { invalidateTags, useCursorList, useIsOffline, usePullToRefresh } from "@/api";
+import { type ApiKeyResponse, revokeApiKey } from "@/api/generated";
+import { listApiKeysInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
+import { Button, EmptyState, IconTile, ListRow, Text, TextButton } from "@/components";
+import { useIsAdmin } from "@/features/session";
+import { formatTimeAgo } from "@/lib/dates";
+import { ListCard } from "../ListCard";
+import { SettingsPage } from "../SettingsPage";
+import { useConfirmation } from "../useConfirmation";
+
+const PURPOSE =
+  "Your consumer app’s server uses a key to send reports and consumers, and to read live offers.";
+
+function formatKeyUsage({ keySuffix, lastUsedAt }: ApiKeyResponse): string {
+  return `Ends in ${keySuffix}\n${lastUsedAt ? `Last used ${formatTimeAgo(lastUsedAt)}` : "Never used"}`;
+}
+
+export function ApiKeysScreen() {
+  const isAdmin = useIsAdmin();
+  const isOffline = useIsOffline();
+  const list = useCursorList(listApiKeysInfiniteOptions());
+  const { requestConfirmation, confirmationDialog } = useConfirmation();
+
+  function confirmRevocation({ id, name }: ApiKeyResponse) {
+    requestConfirmation({
+      title: `Revoke ${name}?`,
+      message: "Anything that uses this key stops at once, including new counterfeit reports.",
+      confirmLabel: "Revoke",
+      successMessage: "Key revoked",
+      isDestructive: true,
+      runAction: () =>
+        revokeApiKey({ path: { api_key_id: id } }).then(() => invalidateTags("api-keys")),
+    });
+  }
+
+  return (
+    <SettingsPage
+      title="API keys"
+      query={list}
+      footer={
+        isAdmin && (
+          <Button
+            label="Create a key"
+            icon="add"
+            onPress={() => router.push("/settings/api-keys/new")}
+            isDisabled={isOffline}
+            isFlexible
+          />
+        )
+      }
+      {...usePullToRefresh(list.refetch)}
+    >
+      {Boolean(list.items?.length) && <Text tone="secondary">{PURPOSE}</Text>}
+      <ListCard
+        list={list}
+        label="Active keys"
+        errorTitle="Couldn’t load your keys"
+        empty={<EmptyState icon="key-outline" title="No API keys yet" message={PURPOSE} />}
+        renderRow={(apiKey) => (
+          <ListRow
+            leading={<IconTile icon="key-outline" />}
+            title={apiKey.name}
+            subtitle={formatKeyUsage(apiKey)}
+            subtitleLines={0}
+            trailing={
+              isAdmin && (
+                <TextButton
+                  label="Revoke"
+                  accessibilityLabel={`Revoke ${apiKey.name}`}
+                  tone="danger"
+                  onPress={() => confirmRevocation(apiKey)}
+                  isDisabled={isOffline}
+                />
+              )
+            }
+          />
+        )}
+      />
+      {confirmationDialog}
+    </SettingsPage>
+  );
+}
