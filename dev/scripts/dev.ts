@@ -13,6 +13,7 @@ import {
 } from "./environment";
 import { startInbox } from "./inbox";
 import { checkRedis, checkServerPackages, createDatabaseIfMissing } from "./prerequisites";
+import { startPushGateway } from "./pushGateway";
 import { runPythonModule, seedDemoBrand } from "./python";
 
 async function prepareDatabase(): Promise<void> {
@@ -61,6 +62,7 @@ function runProcesses(): Promise<unknown> {
 async function main(): Promise<void> {
   await prepareDatabase();
   await startInbox(ports.smtp, ports.inbox);
+  await startPushGateway(ports.pushGateway);
   printAddresses();
   await runProcesses();
 }

@@ -9,7 +9,7 @@ const TRANSITION_MS = 600;
 
 /** Opens `route` as `account`, or signed out when it is null. */
 export async function openApp(page: Page, account: Account | null, route = "/"): Promise<void> {
-  const { appUrl, apiUrl } = getInstallation();
+  const { appUrl, apiUrl, pushGatewayUrl } = getInstallation();
   // A blank page of the app's origin, to reach its storage before the app starts.
   await page.route(`${appUrl}/blank`, (blank) => blank.fulfill({ contentType: "text/html" }));
   await page.goto(`${appUrl}/blank`);
@@ -18,7 +18,11 @@ export async function openApp(page: Page, account: Account | null, route = "/"):
       localStorage.clear();
       Object.assign(localStorage, entries);
     },
-    { "parakh.dev.apiUrl": apiUrl, ...(account && { "parakh.dev.sessionToken": account.token }) },
+    {
+      "parakh.dev.apiUrl": apiUrl,
+      "parakh.dev.pushGatewayUrl": pushGatewayUrl,
+      ...(account && { "parakh.dev.sessionToken": account.token }),
+    },
   );
   await page.goto(`${appUrl}${route}`);
 }

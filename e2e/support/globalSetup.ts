@@ -8,6 +8,7 @@ import { createInterface } from "node:readline";
 import sirv from "sirv";
 import { DEV_DIRECTORY, PYTHON_PATH, SERVER_DIRECTORY } from "../../dev/scripts/environment";
 import { startInbox } from "../../dev/scripts/inbox";
+import { startPushGateway } from "../../dev/scripts/pushGateway";
 import { type Installation, publishInstallation } from "./installation";
 
 async function findFreePort(): Promise<number> {
@@ -50,14 +51,24 @@ export default async function setUpInstallation() {
   const smtpPort = await findFreePort();
   const inboxPort = await findFreePort();
   const inbox = await startInbox(smtpPort, inboxPort);
+  const pushGatewayPort = await findFreePort();
+  const pushGatewayUrl = `http://127.0.0.1:${pushGatewayPort}`;
+  const pushGateway = await startPushGateway(pushGatewayPort);
   const server = await startServer({
+    PUSH_GATEWAY_URL: `${pushGatewayUrl}/api/push`,
     SMTP_URL: `smtp://127.0.0.1:${smtpPort}`,
     CORS_ORIGINS: appUrl,
   });
-  publishInstallation({ appUrl, inboxUrl: `http://127.0.0.1:${inboxPort}`, ...server.details });
+  publishInstallation({
+    appUrl,
+    pushGatewayUrl,
+    inboxUrl: `http://127.0.0.1:${inboxPort}`,
+    ...server.details,
+  });
 
   return async () => {
     await server.stop();
     await inbox.stop();
+    pushGateway.close();
   };
 }

@@ -3,6 +3,7 @@ export type Installation = {
   appUrl: string;
   apiUrl: string;
   inboxUrl: string;
+  pushGatewayUrl: string;
   /** Holds the logs of the API and the worker, and the stored files. */
   directory: string;
   /** Points a Python process at the same database, Redis and storage. */

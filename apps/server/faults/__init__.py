@@ -1,0 +1,1 @@
+"""Tests of a whole installation under load and failure: `npm run test:faults`."""
