@@ -3,6 +3,7 @@ import type { ExpoConfig } from "expo/config";
 const config: ExpoConfig = {
   name: "Parakh (dev)",
   slug: "parakh-dev",
+  version: "1.0.0",
   scheme: "parakh",
   orientation: "portrait",
   userInterfaceStyle: "dark",

@@ -36,6 +36,10 @@ export function getApiError(error: unknown): ApiError | null {
   return { ...(typeof data === "object" ? data : null), status };
 }
 
+export function isNotFound(error: unknown): boolean {
+  return getApiError(error)?.status === 404;
+}
+
 export function isCancellation(error: unknown): boolean {
   return isCancel(error);
 }

@@ -10,9 +10,11 @@ export {
   getApiError,
   getErrorMessage,
   isCancellation,
+  isNotFound,
   isUnreachableError,
 } from "./errors";
 export { getApiUrl } from "./httpClient";
+export { forgetQuery } from "./offlineCache";
 export { type ApiTag, invalidateTags, queryClient } from "./queryClient";
 export { usePullToRefresh, useRefetchOnFocus } from "./refreshHooks";
 export { useServerEvent } from "./serverEvents";

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import type { InfiniteData, Query, QueryKey } from "@tanstack/react-query";
+import { hashKey, type InfiniteData, type Query, type QueryKey } from "@tanstack/react-query";
+import { isNotFound } from "./errors";
 import { hasTag, queryClient } from "./queryClient";
 
 // Android's AsyncStorage holds 6 MB in all and cannot read a row above about 2 MB.
@@ -92,12 +93,22 @@ export async function restoreOfflineCache(): Promise<void> {
 /** Stores each query's data as it changes, until the returned function is called. */
 export function persistQueries(): () => void {
   return queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== "updated" || event.action.type !== "success") return;
-    if (event.query.meta?.isCachedOffline === false) return;
-    const entry = toEntry(event.query);
+    if (event.type !== "updated" || event.query.meta?.isCachedOffline === false) return;
+    const storageKey = ENTRY_PREFIX + event.query.queryHash;
     // enqueueWrite absorbs a failure, which only costs a later cache miss.
-    void enqueueWrite(() => writeEntry(ENTRY_PREFIX + event.query.queryHash, entry));
+    if (event.action.type === "success") {
+      const entry = toEntry(event.query);
+      void enqueueWrite(() => writeEntry(storageKey, entry));
+    } else if (event.action.type === "error" && isNotFound(event.action.error)) {
+      void enqueueWrite(() => removeEntries([storageKey]));
+    }
   });
+}
+
+/** Removes a deleted record's query from memory and from storage. */
+export function forgetQuery(queryKey: QueryKey): void {
+  queryClient.removeQueries({ queryKey, exact: true });
+  void enqueueWrite(() => removeEntries([ENTRY_PREFIX + hashKey(queryKey)]));
 }
 
 export function eraseOfflineCache(): Promise<void> {

@@ -14,12 +14,9 @@ export type CursorList<Item> = UseInfiniteQueryResult<unknown, unknown> & {
   items: Item[] | undefined;
 };
 
-type ListOptions<Page, Failure, Key extends QueryKey, PageParam> = UseInfiniteQueryOptions<
-  Page,
-  Failure,
-  InfiniteData<Page>,
-  Key,
-  PageParam
+type ListOptions<Page, Failure, Key extends QueryKey, PageParam> = Omit<
+  UseInfiniteQueryOptions<Page, Failure, InfiniteData<Page>, Key, PageParam>,
+  "select"
 >;
 
 /** Pages through a generated `…InfiniteOptions` list by its `nextCursor`. */

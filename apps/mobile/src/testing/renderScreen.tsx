@@ -1,6 +1,5 @@
 import { act, render } from "@testing-library/react-native";
 import { ExpoRoot, router, Stack, useGlobalSearchParams, usePathname } from "expo-router";
-import { getMockContext } from "expo-router/testing-library";
 import type { ReactElement } from "react";
 import { AppProviders } from "@/AppProviders";
 import { queryClient } from "@/api";
@@ -11,6 +10,7 @@ import { useSessionTokenStore } from "@/api/sessionToken";
 import { OverlayProvider } from "@/components";
 import { type MemberSession, MemberSessionProvider } from "@/features/session";
 import { buildSession, SESSION_TOKEN } from "./buildSession";
+import { createRouteContext } from "./createRouteContext";
 import { fakeApi } from "./fakeApi";
 import { createFakeServices, type ServiceOverrides } from "./fakeServices";
 
@@ -54,7 +54,7 @@ export async function renderScreen(element: ReactElement, options: Options = {})
   useSessionTokenStore.setState({ token: SESSION_TOKEN });
   useConnectivityStore.setState({ hasNetwork: !options.isOffline });
 
-  const context = getMockContext({
+  const context = createRouteContext({
     _layout: Layout,
     index: () => null,
     screen: () => element,

@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 import { Notice, OfflineBanner } from "@/components";
 import { spacing } from "@/theme";
 import { useIsOffline } from "../connectivity";
-import { getErrorMessage } from "../errors";
-import { isNotFound, type QueryState } from "./QueryView";
+import { getErrorMessage, isNotFound } from "../errors";
+import type { QueryState } from "./QueryView";
 
 type QueryBannerProps = { query?: QueryState<unknown> & { isFetchNextPageError?: boolean } };
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { EmptyState, ErrorState } from "@/components";
 import { useIsOffline } from "../connectivity";
-import { type ErrorMessages, getApiError, getErrorMessage } from "../errors";
+import { type ErrorMessages, getErrorMessage, isNotFound } from "../errors";
 
 export type QueryState<Data> = {
   data: Data | undefined;
@@ -21,8 +21,6 @@ type QueryViewProps<Data> = QueryFallbackProps & {
   query: QueryState<Data>;
   children(data: Data): ReactNode;
 };
-
-export const isNotFound = (error: unknown) => getApiError(error)?.status === 404;
 
 /** Renders a query's data, or its loading, offline, error or deleted state. */
 export function QueryView<Data>({ query, children, ...fallbackProps }: QueryViewProps<Data>) {

@@ -1,5 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
-import { useState } from "react";
+import { useEffect, useState } from "react";
+import { BackHandler } from "react-native";
 import { requestSignInLinkMutation } from "@/api/generated/@tanstack/react-query.gen";
 import { Button, showToast } from "@/components";
 import { AuthErrorNotice } from "./AuthErrorNotice";
@@ -12,6 +13,15 @@ export function LinkSentPage({ email, onBack }: { email: string; onBack: () => v
     ...requestSignInLinkMutation(),
     onSuccess: () => showToast({ message: "We’ve sent a new link." }),
   });
+
+  // This page is a state of the Sign in route, so Android's back button would leave the app.
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
 
   return (
     <AuthPage

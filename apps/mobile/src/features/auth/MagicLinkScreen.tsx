@@ -7,7 +7,7 @@ import { useReturnHome, useSessionQuery } from "@/features/session";
 import { colors } from "@/theme";
 import { AUTH_ERROR_MESSAGES } from "./AuthErrorNotice";
 import { AuthActions, AuthPage } from "./AuthPage";
-import { useLinkSignIn } from "./signInMutations";
+import { useLinkSignIn, useLinkSignInAttempt } from "./signInMutations";
 
 /** Opened by `parakh://auth/magic?token=…`. */
 export function MagicLinkScreen() {
@@ -20,23 +20,27 @@ function LinkRedemption({ token }: { token: string }) {
   const signedInEmail = useSessionQuery().data?.user.email;
   const returnHome = useReturnHome();
   const linkSignIn = useLinkSignIn();
+  const attempt = useLinkSignInAttempt(token);
+  const isSuccess = attempt?.status === "success";
   const redeemLink = () => linkSignIn.mutate(token);
 
   // A signed-in user is asked first, so that someone else's link cannot switch their account.
-  const redeemIfSignedOut = useEffectEvent(() => signedInEmail ?? redeemLink());
-  useEffect(() => void redeemIfSignedOut(), []);
+  const redeemIfSignedOut = useEffectEvent(() => {
+    if (!signedInEmail && !attempt) redeemLink();
+  });
+  useEffect(() => redeemIfSignedOut(), []);
 
   const leaveScreen = useEffectEvent(returnHome);
   useEffect(() => {
-    if (linkSignIn.isSuccess) leaveScreen();
-  }, [linkSignIn.isSuccess]);
+    if (isSuccess) leaveScreen();
+  }, [isSuccess]);
 
-  if (linkSignIn.error) {
-    const canRetry = isUnreachableError(linkSignIn.error);
+  if (attempt?.error) {
+    const canRetry = isUnreachableError(attempt.error);
     return (
       <AuthPage
         title="This link didn’t work"
-        message={getErrorMessage(linkSignIn.error, AUTH_ERROR_MESSAGES)}
+        message={getErrorMessage(attempt.error, AUTH_ERROR_MESSAGES)}
       >
         <AuthActions>
           {canRetry && <Button label="Try again" onPress={redeemLink} />}
@@ -49,7 +53,7 @@ function LinkRedemption({ token }: { token: string }) {
       </AuthPage>
     );
   }
-  if (signedInEmail && linkSignIn.isIdle) {
+  if (signedInEmail && !attempt) {
     return (
       <AuthPage
         title="You’re already signed in"

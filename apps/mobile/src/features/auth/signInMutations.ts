@@ -1,8 +1,10 @@
-import { useMutation } from "@tanstack/react-query";
+import { useMutation, useMutationState } from "@tanstack/react-query";
 import { type LoginInput, logIn, redeemSignInLink } from "@/api/generated";
 import { useSessionTokenStore } from "@/api/sessionToken";
 import { signOut, startSession, usePasswordOfferStore } from "@/features/session";
 import { useServices } from "@/services";
+
+const LINK_SIGN_IN_KEY = ["linkSignIn"];
 
 export function usePasswordSignIn() {
   const services = useServices();
@@ -18,6 +20,7 @@ export function usePasswordSignIn() {
 export function useLinkSignIn() {
   const services = useServices();
   return useMutation({
+    mutationKey: LINK_SIGN_IN_KEY,
     async mutationFn(linkToken: string) {
       // The current session, if any, ends only once the link has proved valid.
       const { data } = await redeemSignInLink({ body: { token: linkToken } });
@@ -26,4 +29,10 @@ export function useLinkSignIn() {
       await startSession(services, data.token);
     },
   });
+}
+
+/** The latest attempt with `linkToken`. It outlives a screen, which a change of stage remounts. */
+export function useLinkSignInAttempt(linkToken: string) {
+  const attempts = useMutationState({ filters: { mutationKey: LINK_SIGN_IN_KEY } });
+  return attempts.findLast(({ variables }) => variables === linkToken);
 }

@@ -12,7 +12,12 @@ import type { Services } from "@/services";
 
 /** Removes everything that the device holds of an account. */
 export async function eraseAccountData({ tokenStorage, fileSharing }: Services): Promise<void> {
-  queryClient.clear();
+  queryClient.removeQueries();
+  const mutationCache = queryClient.getMutationCache();
+  // A pending mutation may be the sign-in that is calling this.
+  for (const mutation of mutationCache.getAll()) {
+    if (mutation.state.status !== "pending") mutationCache.remove(mutation);
+  }
   await Promise.all([
     tokenStorage.clear(),
     eraseOfflineCache(),

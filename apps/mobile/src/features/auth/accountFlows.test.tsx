@@ -1,0 +1,216 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { ExpoRoot } from "expo-router";
+import { AppProviders } from "@/AppProviders";
+import { invalidateTags } from "@/api";
+import { Button } from "@/components";
+import { RootLayout } from "@/features/navigation/RootLayout";
+import { signOut, usePasswordOfferStore, useSessionRestore } from "@/features/session";
+import { apiError, buildSession, createFakeServices, fakeApi, SESSION_TOKEN } from "@/testing";
+import { createRouteContext } from "@/testing/createRouteContext";
+import { MagicLinkScreen } from "./MagicLinkScreen";
+import { SetPasswordScreen } from "./SetPasswordScreen";
+import { SignInScreen } from "./SignInScreen";
+import { WelcomeScreen } from "./WelcomeScreen";
+
+const MAIN_LABEL = "Sign out of the main screen";
+const LINK_PATH = "/auth/magic?token=link-token";
+const linkSession = { ...buildSession(), isCurrentPasswordRequired: false };
+
+const routes = createRouteContext({
+  _layout: RootLayout,
+  "(main)/_layout": () => <Button label={MAIN_LABEL} onPress={signOut} />,
+  "(main)/index": () => null,
+  "sign-in": SignInScreen,
+  welcome: WelcomeScreen,
+  "set-password": SetPasswordScreen,
+  "auth/magic": MagicLinkScreen,
+});
+
+function Router({ location }: { location: string }) {
+  return useSessionRestore() ? <ExpoRoot context={routes} location={location} /> : null;
+}
+
+async function startApp({ location = "/", storedToken = null as string | null } = {}) {
+  const services = createFakeServices({ tokenStorage: { load: async () => storedToken } });
+  render(
+    <AppProviders services={services}>
+      <Router location={location} />
+    </AppProviders>,
+  );
+  await act(async () => {});
+  return services;
+}
+
+async function pressButton(name: string) {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
+}
+
+async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+async function submitPassword() {
+  await fillField("Work email", " meera@example.com ");
+  await fillField("Password", " spaced password ");
+  await pressButton("Sign in");
+}
+
+const readStorage = async () =>
+  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+
+async function startSignedIn() {
+  const services = await startApp({ storedToken: SESSION_TOKEN });
+  await waitFor(async () => expect(await readStorage()).toContain("Kesari Herbals"));
+  return services;
+}
+
+beforeEach(() => {
+  usePasswordOfferStore.setState({ isPending: false });
+  fakeApi.on("GET /auth/session", buildSession());
+  fakeApi.on("POST /auth/login", { token: SESSION_TOKEN });
+  fakeApi.on("POST /auth/magic/redeem", { token: SESSION_TOKEN });
+});
+
+test("a password sign-in saves the token and opens the app", async () => {
+  const services = await startApp();
+
+  await submitPassword();
+
+  expect(await screen.findByText(MAIN_LABEL)).toBeOnTheScreen();
+  expect(services.tokenStorage.save).toHaveBeenCalledWith(SESSION_TOKEN);
+});
+
+test("sign-in trims the email but not the password", async () => {
+  await startApp();
+
+  await submitPassword();
+
+  expect(fakeApi.getRequests("POST /auth/login")[0]?.body).toEqual({
+    email: "meera@example.com",
+    password: " spaced password ",
+  });
+});
+
+test("too many failed sign-ins names the limit", async () => {
+  fakeApi.on("POST /auth/login", apiError(429, "too_many_logins"));
+  await startApp();
+
+  await submitPassword();
+
+  expect(await screen.findByText(/10 in 15 minutes/)).toBeOnTheScreen();
+});
+
+test("a link is not requested for an invalid email", async () => {
+  await startApp();
+  await fillField("Work email", "meera");
+
+  await pressButton("Email me a sign-in link");
+
+  expect(await screen.findByText("Enter an email like name@company.com.")).toBeOnTheScreen();
+  expect(fakeApi.getRequests("POST /auth/magic")).toEqual([]);
+});
+
+test("pasted text that is not a link is explained", async () => {
+  await startApp();
+  await pressButton("I have a link");
+  await fillField("Sign-in link", "hello");
+
+  await pressButton("Continue");
+
+  expect(await screen.findByText(/That isn’t a sign-in link/)).toBeOnTheScreen();
+});
+
+test("a sign-in by link offers a new password without the old one", async () => {
+  fakeApi.on("GET /auth/session", linkSession);
+  fakeApi.on("PUT /auth/password", null);
+  await startApp({ location: LINK_PATH });
+
+  await fillField("New password", "neem and tulsi");
+  await pressButton("Save password");
+
+  expect(await screen.findByText(MAIN_LABEL)).toBeOnTheScreen();
+  expect(fakeApi.getRequests("PUT /auth/password")[0]?.body).toEqual({
+    newPassword: "neem and tulsi",
+  });
+});
+
+test("the password offer can be declined", async () => {
+  fakeApi.on("GET /auth/session", linkSession);
+  await startApp({ location: LINK_PATH });
+
+  await pressButton("Not now");
+
+  expect(await screen.findByText(MAIN_LABEL)).toBeOnTheScreen();
+});
+
+test("a link opened without a connection can be retried", async () => {
+  fakeApi.disconnect();
+  await startApp({ location: LINK_PATH });
+  await screen.findByText("This link didn’t work");
+  fakeApi.reconnect();
+
+  await pressButton("Try again");
+
+  expect(await screen.findByText(MAIN_LABEL)).toBeOnTheScreen();
+});
+
+test("a link is not spent for a signed-in user who stays signed in", async () => {
+  await startApp({ location: LINK_PATH, storedToken: SESSION_TOKEN });
+
+  await pressButton("Stay signed in");
+
+  expect(await screen.findByText(MAIN_LABEL)).toBeOnTheScreen();
+  expect(fakeApi.getRequests("POST /auth/magic/redeem")).toEqual([]);
+});
+
+test("a failed brand creation keeps the input", async () => {
+  fakeApi.on("GET /auth/session", { ...buildSession(), member: null, brand: null });
+  fakeApi.on("POST /brands", apiError(500, "internal_error"));
+  await startApp({ storedToken: SESSION_TOKEN });
+  await fillField("Brand name", "Kesari Herbals");
+  await pressButton("Medicines");
+
+  await pressButton("Create brand");
+
+  expect(await screen.findByText(/Something went wrong on our side/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Brand name")).toHaveDisplayValue("Kesari Herbals");
+});
+
+test("the offline cache never holds the session token", async () => {
+  await startSignedIn();
+
+  expect(await readStorage()).not.toContain(SESSION_TOKEN);
+});
+
+test("sign-out ends the session on the server", async () => {
+  await startSignedIn();
+
+  await pressButton(MAIN_LABEL);
+
+  expect(fakeApi.getRequests("POST /auth/logout")[0]?.headers.Authorization).toBe(
+    `Bearer ${SESSION_TOKEN}`,
+  );
+});
+
+test("sign-out erases the account's data even offline", async () => {
+  const services = await startSignedIn();
+  fakeApi.disconnect();
+
+  await pressButton(MAIN_LABEL);
+
+  await waitFor(async () => expect(await readStorage()).toBe("[]"));
+  expect(services.tokenStorage.clear).toHaveBeenCalled();
+  expect(services.fileSharing.clearFiles).toHaveBeenCalled();
+});
+
+test("a 401 returns to Sign in and erases the cache", async () => {
+  await startSignedIn();
+  fakeApi.on("GET /auth/session", apiError(401, "unauthenticated"));
+
+  await act(() => invalidateTags("auth"));
+
+  expect(await screen.findByText("Your session has ended. Sign in again.")).toBeOnTheScreen();
+  expect(await readStorage()).toBe("[]");
+});
