@@ -1,6 +1,5 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { getErrorMessage, shareDownload } from "@/api";
-import { isNotFound } from "@/api/components/QueryView";
+import { getErrorMessage, isNotFound, shareDownload } from "@/api";
 import type { EvidenceExportInput, EvidenceExportResponse } from "@/api/generated";
 import {
   createEvidenceExportMutation,

@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import {
   invalidateTags,
+  isNotFound,
   PagedList,
   QueryBanner,
   QueryView,
@@ -10,7 +11,6 @@ import {
   useIsOffline,
   usePullToRefresh,
 } from "@/api";
-import { isNotFound } from "@/api/components/QueryView";
 import {
   getHotspotOptions,
   listHotspotAlertsInfiniteOptions,

@@ -26,7 +26,7 @@
     </div>
   {% endif %}
   <table class="history">
-    <thead><tr><th style="width: 36mm">Time (IST)</th><th style="width: 22mm">Status</th><th style="width: 50mm">By</th><th>Note</th></tr></thead>
+    <thead><tr><th style="width: 34mm">Time (IST)</th><th style="width: 19mm">Status</th><th style="width: 46mm">By</th><th>Note</th></tr></thead>
     <tr>
       <td class="nowrap">{{ report.reported_at | format_date_time }}</td>
       <td>New</td>

@@ -8,6 +8,8 @@
 {%- endblock %}
 
 {% block styles %}
+  {# Measuring every cell for automatic column widths doubles the time of a large pack. #}
+  .fixed, .history { table-layout: fixed; }
   .top-values { display: flex; gap: 7mm; margin-top: 4mm; align-items: flex-start; }
   .top-values > div { flex: 1; }
   .plot { width: 100%; margin-bottom: 2mm; border-radius: 2.5mm; background: #F2F4F5; }
@@ -17,7 +19,7 @@
   .photo { float: right; max-width: 58mm; max-height: 58mm; margin-bottom: 2mm; border-radius: 1.5mm; }
   .photo + .facts { margin-right: 62mm; }
   .facts p { margin: 0 0 0.6mm; padding-left: 24mm; }
-  .facts .muted { float: left; margin-left: -24mm; }
+  .facts .muted { display: inline-block; width: 24mm; margin-left: -24mm; }
   .text { white-space: pre-line; }
   .history { clear: both; font-size: 8.5pt; }
   .history th, .history td { padding-top: 1mm; padding-bottom: 1mm; }
@@ -53,7 +55,7 @@
     {% if export.include_reporter_details %}
       <strong>It holds reporters’ names and contact details, and their original photos.</strong>
     {% else %}
-      Reporters are numbered. Their names, and all phone numbers and email addresses in the
+      Reporters are numbered. Their names, and phone numbers and email addresses in the
       reports’ text, are left out, and the photos are copies without EXIF data.
     {% endif %}
   </p>
@@ -67,12 +69,12 @@
       </p>
     {% endif %}
   </div>
-  <table>
-    <thead><tr><th>Place</th><th>Shop</th><th>Coordinates of the first</th><th>Report numbers</th></tr></thead>
+  <table class="fixed">
+    <thead><tr><th>Place</th><th>Shop</th><th style="width: 36mm">Coordinates of the first</th><th>Report numbers</th></tr></thead>
     {% for group in locations %}
       <tr>
-        <td style="width: 27%">{{ group[0].place }}</td>
-        <td style="width: 27%">{{ group[0].shop_name or "Not given" }}</td>
+        <td>{{ group[0].place }}</td>
+        <td>{{ group[0].shop_name or "Not given" }}</td>
         <td class="nowrap">{{ "%.5f, %.5f" | format(group[0].report.lat, group[0].report.lng) }}</td>
         <td>{{ group | map(attribute="number") | join(", ") }}</td>
       </tr>
@@ -80,8 +82,8 @@
   </table>
 
   <h2>Timeline</h2>
-  <table>
-    <thead><tr><th>No.</th><th>Reported (IST)</th><th>Product</th><th>Shop or place</th><th>Status</th></tr></thead>
+  <table class="fixed">
+    <thead><tr><th style="width: 7mm">No.</th><th style="width: 38mm">Reported (IST)</th><th>Product</th><th>Shop or place</th><th style="width: 22mm">Status</th></tr></thead>
     {% for exhibit in exhibits %}
       <tr>
         <td class="nowrap">{{ exhibit.number }}</td>
