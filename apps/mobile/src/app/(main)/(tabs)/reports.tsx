@@ -1,5 +1,1 @@
-import { Screen, ScreenHeader } from "@/components";
-
-export default function ReportsRoute() {
-  return <Screen isTab header={<ScreenHeader title="Reports" />} />;
-}
+export { ReportsScreen as default } from "@/features/reports/ReportsScreen";

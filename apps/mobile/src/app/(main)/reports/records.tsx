@@ -1,0 +1,1 @@
+export { SalesRecordsScreen as default } from "@/features/reports/SalesRecordsScreen";

@@ -1,0 +1,108 @@
+import { useQuery } from "@tanstack/react-query";
+import { Redirect, useLocalSearchParams, useRouter } from "expo-router";
+import { StyleSheet, View } from "react-native";
+import { z } from "zod";
+import { PagedList, QueryBanner, useCursorList } from "@/api";
+import {
+  getReportOptions,
+  listReportRecordsInfiniteOptions,
+} from "@/api/generated/@tanstack/react-query.gen";
+import { EmptyState, Screen, ScreenHeader, SkeletonList, StatTile, Text } from "@/components";
+import { ProductRow, TableEnd, TableHeading } from "@/features/files/detail/tableRows";
+import { formatCompactMoney } from "@/lib/money";
+import { formatNumber, formatPercent } from "@/lib/numbers";
+import { formatPeriod, toPeriod } from "@/lib/periods";
+import { spacing } from "@/theme";
+import { toReportQuery } from "./selection";
+
+const paramsSchema = z.object({
+  from: z.iso.date(),
+  to: z.iso.date(),
+  /** Absent for the "Other" slice. */
+  category: z.string().optional(),
+});
+
+type Slice = z.infer<typeof paramsSchema>;
+
+export function SalesRecordsScreen() {
+  const { data: slice } = paramsSchema.safeParse(useLocalSearchParams());
+  return slice ? <SalesRecords {...slice} /> : <Redirect href="/reports" />;
+}
+
+function SalesRecords(slice: Slice) {
+  const { from, to, category } = slice;
+  const router = useRouter();
+  const list = useCursorList(
+    listReportRecordsInfiniteOptions({
+      query: { type: "sales", from, to, sliceLabel: category, isGrouped: category === undefined },
+    }),
+  );
+  const sales = list.items?.filter((item) => "price" in item);
+  const hasSales = Boolean(sales?.length);
+
+  return (
+    <Screen
+      header={<ScreenHeader title={category ?? "Other categories"} onBack={router.back} />}
+      banner={<QueryBanner query={list} />}
+    >
+      <PagedList
+        list={list}
+        data={sales}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ProductRow product={item} />}
+        ListHeaderComponent={
+          <>
+            <SliceSummary {...slice} />
+            {hasSales && <TableHeading left="Product · SKU · batch" right="Price × units · date" />}
+          </>
+        }
+        ListFooterComponent={hasSales ? <TableEnd /> : null}
+        skeleton={<SkeletonList />}
+        errorTitle="Couldn’t load the records"
+        empty={
+          <EmptyState
+            icon="receipt-outline"
+            title="No sales here"
+            message="The file that held these sales may have been deleted or replaced."
+            action={{ label: "Back to Reports", onPress: router.back }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function SliceSummary({ from, to, category }: Slice) {
+  const period = toPeriod({ from, to });
+  const query = toReportQuery({ type: "sales", period, hideDismissed: false });
+  const { data: report } = useQuery(getReportOptions({ query }));
+  const slices = (report?.type === "sales" ? report.slices : []).filter(({ label, isGrouped }) =>
+    category === undefined ? isGrouped : label === category,
+  );
+  const sumField = (name: "value" | "share" | "recordCount") =>
+    slices.reduce((sum, slice) => sum + Number(slice[name]), 0);
+
+  return (
+    <View style={styles.summary}>
+      <Text variant="secondary" tone="muted">
+        {formatPeriod(period)}
+      </Text>
+      {slices.length > 0 && (
+        <View style={styles.tiles}>
+          <StatTile
+            isCompact
+            label="Sales"
+            value={formatCompactMoney(sumField("value").toFixed(2))}
+          />
+          <StatTile isCompact label="Share" value={formatPercent(sumField("share"))} />
+          <StatTile isCompact label="Records" value={formatNumber(sumField("recordCount"))} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md, paddingBottom: spacing.md },
+  tiles: { flexDirection: "row", gap: spacing.sm },
+});
