@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 import type { Page } from "@playwright/test";
 import { expect, interceptApi, openApp, test } from "./support";
 import { IMPORT_TIMEOUT_MS, importFile, pickFile, readWorkbook } from "./support/files";
+import { confirmDialog } from "./support/locators";
 
 const VALID_WORKBOOK = readWorkbook("valid-100-rows.xlsx", "Sales.xlsx");
 const PARTLY_INVALID_WORKBOOK = readWorkbook("three-missing-prices.xlsx", "Returns.xlsx");
@@ -110,7 +111,7 @@ test("a deleted file leaves the list", async ({ page, admin }) => {
   await getFileRow(page, "Sales.xlsx").click();
   await page.getByRole("button", { name: "Delete" }).click();
 
-  await page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
+  await confirmDialog(page, "Delete");
 
   await expect(page.getByText("Upload your first product file")).toBeVisible();
 });

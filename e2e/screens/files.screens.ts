@@ -67,8 +67,6 @@ test("uploading", async ({ page, admin }) => {
   const workbook = readWorkbook("valid-100-rows.xlsx", LONG_NAME);
   await openApp(page, admin, "/files");
   await captureWhenVisible(page, "Download template", "files-empty");
-  await pickFile(page, { ...workbook, name: "Price list.pdf" });
-  await captureWhenVisible(page, "That isn’t an Excel file", "files-wrong-type");
   await importFile(admin, readWorkbook("valid-100-rows.xls", "April to December.xls"));
   await expect(page.getByText("April to December.xls")).toBeVisible();
 
@@ -89,6 +87,9 @@ test("uploading", async ({ page, admin }) => {
   await captureWhenVisible(page, "Count both", "files-overlap");
   await pressButton(page, "Close");
   await captureWhenVisible(page, /Not in reports/, "files-left-out");
+  await pickFile(page, { ...workbook, name: "Price list.pdf" });
+  await captureWhenVisible(page, "That isn’t an Excel file", "files-wrong-type");
+  await page.reload();
   await pressButton(page, /Not in reports/);
   await captureWhenVisible(page, "Left out of your reports", "file-detail-left-out");
 });

@@ -73,7 +73,7 @@ def test_data_below_a_long_gap_loads():
 
 
 def test_unknown_state_leaves_the_zone_empty():
-    rows = [build_row(state="orissa"), build_row(state="Dubai"), build_row(state="#N/A")]
+    rows = [build_row(state="\uff2frissa"), build_row(state="Dubai"), build_row(state="#N/A")]
 
     assert [sale.zone for sale in read_sales(build_xlsx(rows))] == [Zone.EAST, None, None]
 
@@ -133,6 +133,16 @@ def test_date_order_is_shared_by_all_sheets():
     )
 
     assert read_sales(save_workbook(workbook))[0].sale_date == date(2026, 5, 4)
+
+
+def test_stray_decimal_comma_is_a_row_error():
+    assert len(read_invalid_rows(build_xlsx([build_row(), build_row(price="12,50")]))) == 1
+
+
+def test_file_written_with_decimal_commas_fails_before_a_thousands_point_is_misread():
+    rows = [build_row(price=price) for price in ("19,99", "3.185", "1.249,5")]
+
+    assert "“19,99” does in row 2" in read_failure_reason(build_xlsx(rows))
 
 
 def test_row_limit_counts_neither_blank_nor_total_rows(monkeypatch):

@@ -1,8 +1,8 @@
-import { router } from "expo-router";
+import { router, usePathname } from "expo-router";
 import { useEffect } from "react";
-import { isNotFound } from "@/api/components/QueryView";
+import { isNotFound } from "@/api";
 import type { ProductFileResponse } from "@/api/generated";
-import { showToast } from "@/components";
+import { playHaptic, showToast } from "@/components";
 import { formatCount, joinFacts } from "@/lib/text";
 import { isLeftOut, isUnfinished } from "../fileStatus";
 import { OverlapSheet } from "../OverlapSheet";
@@ -13,14 +13,17 @@ import { stopAwaitingFile } from "./uploadStore";
 export function ImportAnnouncer({ fileId }: { fileId: string }) {
   const { data: file, error } = useFile(fileId);
   const isDeleted = isNotFound(error);
+  const isListVisible = usePathname() === "/files";
 
   useEffect(() => {
     if (isDeleted) return stopAwaitingFile(fileId);
     if (!file || isUnfinished(file) || isLeftOut(file)) return;
     stopAwaitingFile(fileId);
-    showResult(file);
+    // On the list a toast would cover the very row that shows the result.
+    if (isListVisible) playHaptic(file.status === "ready" ? "success" : "warning");
+    else showResult(file);
     void invalidateFileData();
-  }, [file, fileId, isDeleted]);
+  }, [file, fileId, isDeleted, isListVisible]);
 
   if (!file || !isLeftOut(file)) return null;
   return <OverlapSheet file={file} isVisible onClose={() => stopAwaitingFile(fileId)} />;

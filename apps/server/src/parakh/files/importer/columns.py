@@ -2,7 +2,7 @@
 
 import re
 import unicodedata
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable
 from enum import StrEnum
 from functools import lru_cache
 from typing import NamedTuple
@@ -10,7 +10,7 @@ from typing import NamedTuple
 from openpyxl.utils import get_column_letter
 
 from parakh.files.importer.errors import WorkbookError
-from parakh.files.importer.sheets import Cell
+from parakh.files.importer.sheets import Row
 from parakh.files.importer.text import PARSER_CACHE_SIZE, format_value
 
 
@@ -81,11 +81,11 @@ def _match_name(text: str) -> _NameMatch | None:
     return _MATCHES_BY_NAME.get(name) or _MATCHES_BY_NAME.get(_UNIT_SUFFIX.sub("", name))
 
 
-def find_column_candidates(row: Sequence[Cell]) -> dict[Column, list[int]]:
+def find_column_candidates(row: Row) -> dict[Column, list[int]]:
     """Map each column that `row` names to the indexes of the cells that name it best."""
     indexes_by_match: dict[_NameMatch, list[int]] = {}
-    for index, cell in enumerate(row):
-        if isinstance(cell.value, str) and (match := _match_name(cell.value)):
+    for index, value in enumerate(row):
+        if isinstance(value, str) and (match := _match_name(value)):
             indexes_by_match.setdefault(match, []).append(index)
     worst_first = sorted(indexes_by_match, key=lambda match: match.rank, reverse=True)
     return {match.column: indexes_by_match[match] for match in worst_first}
@@ -95,7 +95,7 @@ def list_missing_columns(columns: Iterable[Column]) -> list[Column]:
     return [column for column in REQUIRED_COLUMNS if column not in columns]
 
 
-def match_header(row: Sequence[Cell], sheet_name: str) -> dict[Column, int] | None:
+def match_header(row: Row, sheet_name: str) -> dict[Column, int] | None:
     """Return each column's index if `row` names all the required columns."""
     candidates = find_column_candidates(row)
     if list_missing_columns(candidates):
@@ -103,7 +103,7 @@ def match_header(row: Sequence[Cell], sheet_name: str) -> dict[Column, int] | No
     for column, indexes in candidates.items():
         if len(indexes) > 1:
             first, second = (
-                f"“{format_value(row[index].value)}” (column {get_column_letter(index + 1)})"
+                f"“{format_value(row[index])}” (column {get_column_letter(index + 1)})"
                 for index in indexes[:2]
             )
             raise WorkbookError(

@@ -18,6 +18,7 @@ _UNIT_NAMES = re.compile(r"(?:nos?|pcs?|pieces?|units?|ea|each|नग)\.?$")
 _NUMBER = re.compile(
     r"(?:\d+|[1-9]\d{0,2}(?:[, ]\d{3})+|[1-9]\d?(?:[, ]\d{2})+[, ]\d{3})(?:\.\d*)?|\.\d+"
 )
+_DECIMAL_COMMA_NUMBER = re.compile(r"\D*\d[\d. ]*,\d{1,2}\D*")
 _SCIENTIFIC_NUMBER = re.compile(r"\d(?:\.\d+)?e[+-]\d{1,2}")
 _NEGATIVE_NUMBER = re.compile(r"[-\u2212\u2013](.+)|(.+)-|\((.+)\)")
 
@@ -38,6 +39,10 @@ def parse_units(value: object) -> int:
     if units != int(units):
         raise CellError("is not a whole number")
     return int(units)
+
+
+def has_decimal_comma(value: object) -> bool:
+    return isinstance(value, str) and _DECIMAL_COMMA_NUMBER.fullmatch(value[:100]) is not None
 
 
 def convert_digits(text: str) -> str:

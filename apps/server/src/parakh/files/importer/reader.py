@@ -1,6 +1,6 @@
 """Reads a whole workbook, and applies the rules that span rows and sheets."""
 
-from collections.abc import Callable, Iterator, Sequence
+from collections.abc import Callable, Iterator
 from dataclasses import dataclass, field
 from typing import NamedTuple
 
@@ -8,9 +8,10 @@ from parakh.files.importer import columns, rows
 from parakh.files.importer.columns import Column
 from parakh.files.importer.dates import DateOrder, detect_date_order
 from parakh.files.importer.errors import CellError, WorkbookError
+from parakh.files.importer.numbers import has_decimal_comma
 from parakh.files.importer.repeats import FingerprintSet, compute_fingerprint
 from parakh.files.importer.rows import InvalidRow, RowValues, Sale
-from parakh.files.importer.sheets import Cell, Sheet
+from parakh.files.importer.sheets import Row, Sheet
 from parakh.files.importer.text import format_value
 from parakh.files.importer.workbook import read_visible_sheets
 
@@ -54,6 +55,7 @@ class WorkbookReader:
         if not self.fingerprints_by_sheet:
             raise WorkbookError(self._describe_missing_header())
 
+        self._reject_decimal_commas()
         self.is_month_first = self._date_orders - {DateOrder.EITHER} == {DateOrder.MONTH_FIRST}
         for row in self._deferred_rows:
             if sale := self._parse_row(row):
@@ -87,13 +89,11 @@ class WorkbookReader:
                 self.fingerprints_by_sheet[sheet.name] += compute_fingerprint(sale)
                 yield position, sale
 
-    def _find_header(
-        self, sheet_name: str, sheet_rows: Iterator[Sequence[Cell]]
-    ) -> dict[Column, int] | None:
+    def _find_header(self, sheet_name: str, sheet_rows: Iterator[Row]) -> dict[Column, int] | None:
         """Consume `sheet_rows` up to the header. A sheet with content but no header is noted."""
         closest_match: list[Column] | None = None
         for cells in sheet_rows:
-            if not any(format_value(cell.value) for cell in cells):
+            if not any(format_value(value) for value in cells):
                 continue
             missing_columns = columns.list_missing_columns(columns.find_column_candidates(cells))
             if not missing_columns:
@@ -103,7 +103,7 @@ class WorkbookReader:
             self.skipped_sheets.append(SkippedSheet(sheet_name, closest_match))
         return None
 
-    def _use_header(self, header: dict[Column, int]) -> Callable[[Sequence[Cell]], RowValues]:
+    def _use_header(self, header: dict[Column, int]) -> Callable[[Row], RowValues]:
         self.has_batch_column |= Column.BATCH in header
         return rows.create_value_getter(header)
 
@@ -148,6 +148,17 @@ class WorkbookReader:
             f"Sheet “{sheet.name}” has no {names} column. Put the column names in one row above "
             "your sales, as the template does, then upload the file again."
         )
+
+    def _reject_decimal_commas(self) -> None:
+        """A stray "12,50" is a row error. Where it is the habit, "3.185" would be misread too."""
+        comma_rows = [row for row in self._deferred_rows if has_decimal_comma(row.values.price)]
+        if len(comma_rows) > max(1, self._data_row_count // 10):
+            row = comma_rows[0]
+            raise WorkbookError(
+                f"Prices in this file use a comma for paise, as “{format_value(row.values.price)}” "
+                f"does in row {row.row_number} of sheet “{row.sheet.name}”. "
+                "Write them with a point, such as 1,249.50, then upload the file again."
+            )
 
     def _reject_repeated_sheets(self) -> None:
         sheets = [(name, bytes(value)) for name, value in self.fingerprints_by_sheet.items()]

@@ -1,26 +1,25 @@
 """Parses one row under a header into a sale, or into the reasons why it is not one."""
 
 import re
-from collections.abc import Callable, Sequence
+import unicodedata
+from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
 from functools import lru_cache
 from typing import NamedTuple
 
-from openpyxl.cell.read_only import EMPTY_CELL
-
+from parakh.files.importer.codes import get_displayed_code
 from parakh.files.importer.columns import Column
 from parakh.files.importer.dates import detect_date_order, parse_date
 from parakh.files.importer.errors import CellError
 from parakh.files.importer.numbers import parse_price, parse_units
-from parakh.files.importer.sheets import UNSAVED_FORMULA, Cell
+from parakh.files.importer.sheets import UNSAVED_FORMULA, Row
 from parakh.files.importer.text import (
     MAX_CODE_LENGTH,
     MAX_NAME_LENGTH,
     PARSER_CACHE_SIZE,
     format_value,
-    get_displayed_code,
     parse_text,
 )
 from parakh.zones.models import Zone
@@ -68,26 +67,26 @@ class InvalidRow:
     """The row as text, in the order of `Column`, for the admin to correct."""
 
 
-def create_value_getter(header: dict[Column, int]) -> Callable[[Sequence[Cell]], RowValues]:
+def create_value_getter(header: dict[Column, int]) -> Callable[[Row], RowValues]:
     """Return a function that picks the values of the columns of `header` out of a row."""
     width = max(header.values()) + 1
-    padding = [EMPTY_CELL] * (width + 1)
+    padding = [None] * (width + 1)
     # An absent optional column reads the padding's last cell.
     sku, name, category, price, units_sold, sale_date, batch, state = (
         header.get(column, -1) for column in Column
     )
 
-    def get_values(row: Sequence[Cell]) -> RowValues:
+    def get_values(row: Row) -> RowValues:
         cells = [*row[:width], *padding]
         return RowValues(
             get_displayed_code(cells[sku]),
-            cells[name].value,
-            cells[category].value,
-            cells[price].value,
-            cells[units_sold].value,
-            cells[sale_date].value,
+            cells[name],
+            cells[category],
+            cells[price],
+            cells[units_sold],
+            cells[sale_date],
             get_displayed_code(cells[batch]),
-            cells[state].value,
+            cells[state],
         )
 
     return get_values
@@ -115,7 +114,7 @@ def _parse_batch(value: object) -> str | None:
 @lru_cache(maxsize=PARSER_CACHE_SIZE, typed=True)
 def _parse_state(value: object) -> tuple[str | None, Zone | None]:
     text = format_value(value)[:MAX_CODE_LENGTH]
-    if state := find_state(text):
+    if state := find_state(unicodedata.normalize("NFKC", text)):
         return state.name, state.zone
     return (text if text and not text.startswith("#") else None), None
 
@@ -163,11 +162,11 @@ def is_blank_row(values: RowValues) -> bool:
     return not any(format_value(value) for value in values)
 
 
-def is_total_row(row: Sequence[Cell], values: RowValues, epoch: datetime) -> bool:
+def is_total_row(row: Row, values: RowValues, epoch: datetime) -> bool:
     """A total row has a total label, in any column, and no sale date."""
     if detect_date_order(values.sale_date) or _find_date(values.sale_date, epoch, False):
         return False
-    labels = [format_value(cell.value) for cell in row if isinstance(cell.value, str)]
+    labels = [format_value(value) for value in row if isinstance(value, str)]
     if any(_TOTAL_LABEL.fullmatch(label) for label in labels):
         return True
     # "Spices Total" is a subtotal, but a product named "Total Care" is a sale with no date.

@@ -3,18 +3,12 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Protocol
 
 UNSAVED_FORMULA = "#UNSAVED!"
 """The value of a formula cell whose result was not saved with the workbook."""
 
-
-class Cell(Protocol):
-    @property
-    def value(self) -> object: ...
-
-    @property
-    def number_format(self) -> str | None: ...
+Row = Sequence[object]
+"""Cell values: text, numbers, booleans, dates, and None for a blank."""
 
 
 @dataclass(frozen=True)
@@ -22,5 +16,5 @@ class Sheet:
     name: str
     epoch: datetime
     """The origin of date serial numbers: the 1900 or the 1904 date system."""
-    rows: Iterator[Sequence[Cell]]
+    rows: Iterator[Row]
     """Every row from row 1 on, blank ones included. Rows differ in length."""

@@ -10,7 +10,7 @@ from openpyxl.cell.cell import ERROR_CODES
 from openpyxl.utils.escape import unescape
 
 from parakh.files.importer.errors import CellError
-from parakh.files.importer.sheets import UNSAVED_FORMULA, Cell
+from parakh.files.importer.sheets import UNSAVED_FORMULA
 
 MAX_CODE_LENGTH = 100
 MAX_NAME_LENGTH = 300
@@ -23,8 +23,6 @@ _INVISIBLE_CHARACTERS = re.compile(
     r"[\x00-\x08\x0e-\x1b\x7f\xad\u200b\u200e\u200f\u202a-\u202e\u2060\ud800-\udfff\ufeff"
     r"\ufffe\uffff]"
 )
-_DIGIT_MASK = re.compile(r'(?:[0\- ]|"[^"]*"|\\.)+')
-_DIGIT_MASK_TOKEN = re.compile(r'(0)|"([^"]*)"|\\?(.)')
 
 
 def convert_to_decimal(number: float) -> Decimal:
@@ -70,25 +68,3 @@ def parse_text(value: object, max_length: int) -> str:
     if len(text) > max_length:
         raise CellError(f"is longer than {max_length} characters")
     return text
-
-
-def get_displayed_code(cell: Cell) -> object:
-    """Return a SKU or batch cell's value, with the zeros and literals that its format adds."""
-    value = cell.value
-    if not isinstance(value, int | float):
-        return value
-    digits = format_value(value)
-    mask = (cell.number_format or "").partition(";")[0]
-    if not (digits.isdigit() and _DIGIT_MASK.fullmatch(mask)):
-        return digits
-    tokens = _DIGIT_MASK_TOKEN.findall(mask)
-    placeholder_count = sum(bool(placeholder) for placeholder, _, _ in tokens)
-    if placeholder_count == 0:
-        return digits
-    padded_digits = digits.zfill(placeholder_count)
-    # The first placeholder takes the digits that the mask has no room for.
-    first_length = len(padded_digits) - placeholder_count + 1
-    groups = iter([padded_digits[:first_length], *padded_digits[first_length:]])
-    return "".join(
-        next(groups) if placeholder else quoted + literal for placeholder, quoted, literal in tokens
-    )

@@ -3,20 +3,15 @@
 import io
 from collections.abc import Iterator
 from datetime import datetime
-from typing import NamedTuple
 
 import xlrd
 from openpyxl.utils.datetime import MAC_EPOCH, WINDOWS_EPOCH
 
+from parakh.files.importer.codes import apply_digit_mask
 from parakh.files.importer.errors import EncryptedWorkbookError, UnreadableWorkbookError
-from parakh.files.importer.sheets import Sheet
+from parakh.files.importer.sheets import Row, Sheet
 
 _VISIBLE = 0
-
-
-class _XlsCell(NamedTuple):
-    value: object
-    number_format: str | None
 
 
 def read_xls_sheets(content: bytes) -> Iterator[Sheet]:
@@ -41,12 +36,15 @@ def read_xls_sheets(content: bytes) -> Iterator[Sheet]:
         raise UnreadableWorkbookError from error
 
 
-def _read_rows(book: xlrd.Book, sheet: xlrd.sheet.Sheet) -> Iterator[list[_XlsCell]]:
+def _read_rows(book: xlrd.Book, sheet: xlrd.sheet.Sheet) -> Iterator[Row]:
     number_formats: dict[int | None, str | None] = {
         style.xf_index: book.format_map[style.format_key].format_str for style in book.xf_list
     }
     for row in sheet.get_rows():
-        yield [_XlsCell(_get_value(cell, book), number_formats.get(cell.xf_index)) for cell in row]
+        yield [
+            apply_digit_mask(_get_value(cell, book), number_formats.get(cell.xf_index))
+            for cell in row
+        ]
 
 
 def _get_value(cell: xlrd.sheet.Cell, book: xlrd.Book) -> object:

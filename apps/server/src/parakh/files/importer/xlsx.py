@@ -1,30 +1,41 @@
 """Reads Office Open XML workbooks with openpyxl."""
 
 import tempfile
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator
 from contextlib import closing, contextmanager
+from typing import TYPE_CHECKING
 
 from openpyxl import load_workbook
 
+from parakh.files.importer.codes import apply_digit_mask, parse_digit_mask
 from parakh.files.importer.errors import UnreadableWorkbookError, WorkbookError
-from parakh.files.importer.sheets import Cell, Sheet
+from parakh.files.importer.sheets import Row, Sheet
 from parakh.files.importer.xlsx_package import write_reduced_package
+
+if TYPE_CHECKING:
+    from openpyxl.worksheet._read_only import ReadOnlyWorksheet
 
 
 def read_xlsx_sheets(content: bytes) -> Iterator[Sheet]:
     with tempfile.TemporaryFile() as package, _translate_errors():
-        write_reduced_package(content, package)
+        number_formats = write_reduced_package(content, package)
+        has_digit_masks = any(map(parse_digit_mask, number_formats))
         with closing(
             load_workbook(package, read_only=True, data_only=True, keep_links=False)
         ) as workbook:
             for worksheet in workbook.worksheets:
                 worksheet.reset_dimensions()
-                yield Sheet(worksheet.title, workbook.epoch, _guard_rows(worksheet.iter_rows()))
+                yield Sheet(worksheet.title, workbook.epoch, _read_rows(worksheet, has_digit_masks))
 
 
-def _guard_rows(rows: Iterator[Sequence[Cell]]) -> Iterator[Sequence[Cell]]:
+def _read_rows(worksheet: "ReadOnlyWorksheet", has_digit_masks: bool) -> Iterator[Row]:
     with _translate_errors():
-        yield from rows
+        if has_digit_masks:
+            for cells in worksheet.iter_rows():
+                yield [apply_digit_mask(cell.value, cell.number_format) for cell in cells]
+        else:
+            # Creating a cell object for each value takes a sixth of the reading time.
+            yield from worksheet.iter_rows(values_only=True)
 
 
 @contextmanager

@@ -35,7 +35,8 @@ _DEFAULT_STYLESHEET = f"""<styleSheet xmlns="{constants.SHEET_MAIN_NS}">
 </styleSheet>"""
 
 
-def write_reduced_package(content: bytes, output: IO[bytes]) -> None:
+def write_reduced_package(content: bytes, output: IO[bytes]) -> list[str]:
+    """Write the reduced package to `output`, and return its custom number formats."""
     with ZipFile(io.BytesIO(content)) as source, ZipFile(output, "w") as reduced:
         archive = XlsxArchive(source)
         workbook_path = _find_workbook_path(archive)
@@ -43,15 +44,18 @@ def write_reduced_package(content: bytes, output: IO[bytes]) -> None:
 
         manifest = Manifest(Override=[Override(f"/{constants.ARC_WORKBOOK}", constants.XLSX)])
         paths = {part.type_name: part.path for part in archive.list_relationships(workbook_path)}
-        if "styles" in paths and archive.has_part(paths["styles"]):
-            stylesheet = _reduce_stylesheet(archive.parse_part(paths["styles"]))
-            reduced.writestr(constants.ARC_STYLE, tostring(stylesheet))
+        has_styles = "styles" in paths and archive.has_part(paths["styles"])
+        stylesheet = _reduce_stylesheet(
+            archive.parse_part(paths["styles"]) if has_styles else Element("styleSheet")
+        )
+        reduced.writestr(constants.ARC_STYLE, tostring(stylesheet))
         if "sharedStrings" in paths and archive.has_part(paths["sharedStrings"]):
             _write_shared_strings(archive.read_part(paths["sharedStrings"]), reduced)
             manifest.Override.append(
                 Override(f"/{constants.ARC_SHARED_STRINGS}", constants.SHARED_STRINGS)
             )
         reduced.writestr(constants.ARC_CONTENT_TYPES, tostring(manifest.to_tree()))
+    return [element.attrib["formatCode"] for element in stylesheet.iter(f"{_MAIN}numFmt")]
 
 
 def _find_workbook_path(archive: XlsxArchive) -> str:
@@ -110,6 +114,6 @@ def _reduce_stylesheet(source: Element) -> Element:
     stylesheet = fromstring(_DEFAULT_STYLESHEET)
     stylesheet.extend(source.findall(f"{_MAIN}numFmts"))
     cell_styles = SubElement(stylesheet, f"{_MAIN}cellXfs")
-    for style in source.iterfind(f"{_MAIN}cellXfs/{_MAIN}xf"):
+    for style in source.findall(f"{_MAIN}cellXfs/{_MAIN}xf") or [Element("xf")]:
         SubElement(cell_styles, f"{_MAIN}xf", numFmtId=style.get("numFmtId", "0"))
     return stylesheet

@@ -8,6 +8,8 @@ import re
 from collections.abc import Iterator
 from typing import IO
 
+from openpyxl.utils import get_column_letter
+
 from parakh.files.importer.errors import OversizedWorkbookError
 from parakh.files.importer.sheets import UNSAVED_FORMULA
 
@@ -15,16 +17,17 @@ _LAST_ROW_NUMBER = 1_048_576
 # openpyxl builds the tree of a whole row before it reads the first cell.
 _MAX_ROW_BYTES = 4 * 1024 * 1024
 
+_COLUMN_REFERENCES = [get_column_letter(number).encode() for number in range(1, 257)]
+
 _ROOT_TAG = re.compile(rb"<(\w+:|)worksheet\b[^>]*>")
 _ROW_NUMBER = re.compile(rb"""\sr\s*=\s*["'](\d+)""")
-_VALUE_TAG = re.compile(rb"[<:](?:v|is|f)[\s>]")
-_FORMULA_TAG = re.compile(rb"[<:]f[\s>/]")
 _FORMULA_CELL = re.compile(
     rb"<(?P<prefix>\w+:|)c\b(?P<attributes>[^<>]*)>\s*"
     rb"<(?P=prefix)f\b[^<>]*(?:/>|>[^<]*</(?P=prefix)f>)\s*"
     rb"(?:<(?P=prefix)v\b[^<>]*(?:/>|>(?P<value>[^<]*)</(?P=prefix)v>)\s*)?"
     rb"</(?P=prefix)c>"
 )
+_CELL_WITH_REFERENCE = re.compile(rb'<c r="[A-Z]+\d+"')
 _TYPE_ATTRIBUTE = re.compile(rb"""\st=["']\w+["']""")
 
 
@@ -41,14 +44,15 @@ def write_reduced_worksheet(markup: bytes, output: IO[bytes], *, is_uncalculated
     row_template = b'<%srow r="%%d">%%s</%srow>' % (prefix, prefix)
     # Without a dimension openpyxl parses the whole sheet twice, the first time to look for one.
     output.write(markup[: root.end()] + b'<%sdimension ref="A1"/><%ssheetData>' % (prefix, prefix))
+    formula_tag, value_tag, text_tag = (b"<" + prefix + name for name in (b"f", b"v", b"is"))
     for row_number, cells in _split_rows(markup, prefix):
-        if _FORMULA_TAG.search(cells):
+        if formula_tag in cells:
             marked_cells = _FORMULA_CELL.sub(
                 lambda cell: _mark_unsaved_formula(cell, is_uncalculated), cells
             )
             output.write(row_template % (row_number, marked_cells))
-        elif _VALUE_TAG.search(cells):
-            output.write(row_template % (row_number, cells))
+        elif value_tag in cells or text_tag in cells:
+            output.write(row_template % (row_number, _drop_implied_references(cells)))
     output.write(b"</%ssheetData></%sworksheet>" % (prefix, prefix))
 
 
@@ -71,6 +75,16 @@ def _split_rows(markup: bytes, prefix: bytes) -> Iterator[tuple[int, bytes]]:
             if offset - start_tag.end() > _MAX_ROW_BYTES:
                 raise OversizedWorkbookError("4 MB in one row")
             yield row_number, markup[start_tag.end() : offset]
+
+
+def _drop_implied_references(cells: bytes) -> bytes:
+    """Drop the optional references of a row with no gaps; openpyxl is slow to parse them."""
+    trimmed_cells, cell_count = _CELL_WITH_REFERENCE.subn(b"<c", cells)
+    if not 0 < cell_count == cells.count(b"<c") <= len(_COLUMN_REFERENCES):
+        return cells
+    last_reference = cells[cells.rfind(b"<c") :].split(b'"', 2)[1]
+    has_no_gap = last_reference.rstrip(b"0123456789") == _COLUMN_REFERENCES[cell_count - 1]
+    return trimmed_cells if has_no_gap else cells
 
 
 def _mark_unsaved_formula(cell: re.Match[bytes], is_uncalculated: bool) -> bytes:
