@@ -1,7 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { Redirect, useLocalSearchParams, useRouter } from "expo-router";
 import { StyleSheet, View } from "react-native";
-import { z } from "zod";
 import { PagedList, QueryBanner, useCursorList } from "@/api";
 import {
   getReportOptions,
@@ -11,22 +10,18 @@ import { EmptyState, Screen, ScreenHeader, SkeletonList, StatTile, Text } from "
 import { ProductRow, TableEnd, TableHeading } from "@/features/files/detail/tableRows";
 import { formatCompactMoney } from "@/lib/money";
 import { formatNumber, formatPercent } from "@/lib/numbers";
-import { formatPeriod, toPeriod } from "@/lib/periods";
+import { type DateRange, formatPeriod, parseRange, toPeriod } from "@/lib/periods";
 import { spacing } from "@/theme";
 import { toReportQuery } from "./selection";
 
-const paramsSchema = z.object({
-  from: z.iso.date(),
-  to: z.iso.date(),
-  /** Absent for the "Other" slice. */
-  category: z.string().optional(),
-});
-
-type Slice = z.infer<typeof paramsSchema>;
+/** The "Other" slice has no `category`. */
+type Slice = DateRange & { category?: string };
 
 export function SalesRecordsScreen() {
-  const { data: slice } = paramsSchema.safeParse(useLocalSearchParams());
-  return slice ? <SalesRecords {...slice} /> : <Redirect href="/reports" />;
+  const params = useLocalSearchParams<{ category?: string }>();
+  const range = parseRange(params);
+  if (!range) return <Redirect href="/reports" />;
+  return <SalesRecords {...range} category={params.category} />;
 }
 
 function SalesRecords(slice: Slice) {

@@ -2,7 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends
-from fastapi.responses import HTMLResponse, StreamingResponse
+from fastapi.responses import StreamingResponse
 
 from parakh.auth.dependencies import BearerToken
 from parakh.core.csv_export import CSV_MEDIA_TYPE
@@ -71,13 +71,17 @@ def download_report_export(
     )
 
 
-@router.get("/reports/exports/{export_id}/html", response_class=HTMLResponse)
+@router.get(
+    "/reports/exports/{export_id}/html",
+    response_class=StreamingResponse,
+    responses={200: {"content": {"text/html": {"schema": {"type": "string"}}}}},
+)
 def get_report_export_html(
     export_id: UUID, member: CurrentMember, session: DatabaseSession
-) -> HTMLResponse:
+) -> StreamingResponse:
     """Return the self-contained HTML of a PDF export, for the phone to print."""
     export = service.get_ready_export(session, brand_id=member.brand_id, export_id=export_id)
-    return HTMLResponse(service.read_export_html(export), headers={"Cache-Control": "no-store"})
+    return create_file_response(service.open_export_html(export), media_type="text/html")
 
 
 @router.post("/reports/email")

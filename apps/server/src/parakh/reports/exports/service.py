@@ -74,13 +74,13 @@ def get_ready_export(session: Session, *, brand_id: UUID, export_id: UUID) -> Re
     return export
 
 
-def read_export_html(export: ReportExport) -> str:
+def open_export_html(export: ReportExport) -> BinaryIO:
     if export.format is not ExportFormat.PDF:
         raise ConflictError("export_has_no_html", f"Export {export.id} has format {export.format}.")
-    return storage.read_object(export.storage_path).decode()
+    return storage.open_object(export.storage_path)
 
 
 def open_export_file(export: ReportExport) -> BinaryIO:
     if export.format is ExportFormat.PDF:
-        return BytesIO(render_pdf(read_export_html(export)))
+        return BytesIO(render_pdf(storage.read_object(export.storage_path).decode()))
     return storage.open_object(export.storage_path)

@@ -70,7 +70,7 @@
       <tr>
         <td class="rank">{{ loop.index }}</td>
         <td>{{ figures.name or "Not in the brand’s files" }}</td>
-        <td class="muted">{{ figures.sku }}</td>
+        <td class="sku">{{ figures.sku }}</td>
         {{ render_rate(figures) }}
       </tr>
       {% endfor %}

@@ -12,6 +12,7 @@
     .key + * { padding-left: 0; }
     .rank { width: 6mm; color: #59626C; }
     .rank + * { padding-left: 0; }
+    .sku { width: 30mm; color: #59626C; }
     .figure { width: 17mm; }
     .risk { padding: 0.3mm 2mm; border-radius: 2mm; background: #F2F4F5; font-size: 8pt; font-weight: 700; white-space: nowrap; }
     .risk-low { background: #FAF3CF; color: #6B5A00; }

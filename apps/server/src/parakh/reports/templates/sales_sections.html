@@ -40,7 +40,7 @@
     <tr>
       <td class="rank">{{ loop.index }}</td>
       <td>{{ product.name }}</td>
-      <td class="muted">{{ product.sku }}</td>
+      <td class="sku">{{ product.sku }}</td>
       <td class="number">{{ product.units_sold | format_count }}</td>
       {{ render_figures({"value": product.value, "share": product.value / summary.total}) }}
     </tr>
