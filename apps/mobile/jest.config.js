@@ -2,7 +2,12 @@ const defineProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   rootDir: __dirname,
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/src/$1",
+    // Metro bundles this source. Jest would load the CommonJS build, whose worklets go undetected.
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+  },
   setupFilesAfterEnv: ["<rootDir>/src/testing/setup.ts"],
   transformIgnorePatterns: [
     "/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@shopify/flash-list|gifted-charts-core))",

@@ -48,7 +48,7 @@ _SHOP_NAMES = [
     None,
     None,
 ]
-_DESCRIPTIONS = [
+DESCRIPTIONS = [
     "The cap has no seal and the label is lighter than on my last one.",
     "The QR code on the pack does not scan.",
     "It smells of chemicals, nothing like the one I always buy.",
@@ -110,7 +110,7 @@ def _receive_report(
         lat=round(lat + random.uniform(-0.08, 0.08), 5),
         lng=round(lng + random.uniform(-0.08, 0.08), 5),
         city=city_name,
-        description=random.choice(_DESCRIPTIONS),
+        description=random.choice(DESCRIPTIONS),
         product_sku=product.sku,
         batch=random.choice([*product.batches, unsold_batch, None]),
         shop_name=random.choice(_SHOP_NAMES),

@@ -9,11 +9,11 @@ from PIL import Image, ImageColor, ImageDraw
 _SUPERSAMPLING = 3
 _BOTTLE_SIZE = (130, 300)
 # The share of the picture's height that the bottle takes.
-_BOTTLE_SCALE = 0.62
+_BOTTLE_SCALE = 0.68
 
 
 def draw_product_photo(
-    color: str, *, random: Random | None = None, size: tuple[int, int] = (800, 600)
+    color: str, *, random: Random | None = None, size: tuple[int, int] = (960, 540)
 ) -> bytes:
     """Return a JPEG of a bottle. With `random` it is tilted and shifted, so each photo differs."""
     width, height = size
@@ -22,7 +22,7 @@ def draw_product_photo(
     offset = 0
     if random:
         bottle = bottle.rotate(random.uniform(-7, 7), Image.Resampling.BILINEAR, expand=True)
-        offset = random.randint(-width // 20, width // 20)
+        offset = random.randint(-width // 30, width // 30)
     position = ((width - bottle.width) // 2 + offset, (height - bottle.height) // 2)
     photo.paste(bottle, position, mask=bottle)
     output = BytesIO()

@@ -20,13 +20,18 @@ export async function postReport(
   return receipt.id;
 }
 
-export async function swipeRowLeft(page: Page, row: Locator): Promise<void> {
+export async function swipeRow(
+  page: Page,
+  row: Locator,
+  direction: "left" | "right",
+): Promise<void> {
   await row.hover();
   const box = await row.boundingBox();
   if (!box) throw new Error("The row is not visible.");
   const y = box.y + box.height / 2;
-  await page.mouse.move(box.x + box.width - 10, y);
+  const [left, right] = [box.x + 10, box.x + box.width - 10];
+  await page.mouse.move(direction === "left" ? right : left, y);
   await page.mouse.down();
-  await page.mouse.move(box.x + 10, y, { steps: 12 });
+  await page.mouse.move(direction === "left" ? left : right, y, { steps: 12 });
   await page.mouse.up();
 }

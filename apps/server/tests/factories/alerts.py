@@ -2,19 +2,23 @@
 
 import random
 from base64 import b64encode
+from collections.abc import Iterable, Iterator, Mapping
+from contextlib import closing
 from datetime import timedelta
 from io import BytesIO
-from uuid import uuid4
+from typing import Any, Protocol
+from uuid import UUID, uuid4
 
 from PIL import Image
 from sqlalchemy import text
+from sqlalchemy.orm import Session
 
 from parakh.alerts.models import AlertStatus, CounterfeitReport
 from parakh.alerts.photos import decode_photo, store_photo
 from parakh.core.clock import get_current_time
 from parakh.zones.models import Zone
 
-LOCATIONS = {
+LOCATIONS: dict[Zone | None, dict[str, Any]] = {
     zone: {"lat": lat, "lng": lng, "city": city, "state": state, "zone": zone}
     for zone, city, state, lat, lng in [
         (Zone.NORTH, "Delhi", "Delhi", 28.6519, 77.2315),
@@ -28,15 +32,25 @@ LOCATIONS = {
 }
 
 
-def build_photo(color="green", size=(64, 48), image_format="JPEG", **save_options):
+class BrandReference(Protocol):
+    @property
+    def id(self) -> UUID: ...
+
+
+def build_photo(
+    color: str = "green",
+    size: tuple[int, int] = (64, 48),
+    image_format: str = "JPEG",
+    **save_options: Any,
+) -> bytes:
     output = BytesIO()
     Image.new("RGB", size, color).save(output, image_format, **save_options)
     return output.getvalue()
 
 
-def build_report_body(photo=None, **overrides):
+def build_report_body(photo: bytes | None = None, **overrides: object) -> dict[str, object]:
     """Return a body for POST /consumer-api/reports, located in Bengaluru."""
-    body = {
+    body: dict[str, object] = {
         "externalId": str(uuid4()),
         "lat": 12.9716,
         "lng": 77.5946,
@@ -47,7 +61,9 @@ def build_report_body(photo=None, **overrides):
     return body | overrides
 
 
-def create_alert(session, brand, photo=None, **overrides):
+def create_alert(
+    session: Session, brand: BrandReference, photo: bytes | None = None, **overrides: object
+) -> CounterfeitReport:
     """Store a report. `zone` also sets the default location; `photo` is the original's bytes."""
     report = CounterfeitReport(**_build_columns(brand, overrides))
     session.add(report)
@@ -58,7 +74,7 @@ def create_alert(session, brand, photo=None, **overrides):
     return report
 
 
-def generate_alerts(count, *, day_count=365, seed=0):
+def generate_alerts(count: int, *, day_count: int = 365, seed: int = 0) -> Iterator[dict[str, Any]]:
     """Yield overrides for `count` reports around six cities, over the last `day_count` days."""
     generator = random.Random(seed)
     now = get_current_time()
@@ -75,12 +91,14 @@ def generate_alerts(count, *, day_count=365, seed=0):
         }
 
 
-def load_alerts(session, brand, overrides_by_report):
+def load_alerts(
+    session: Session, brand: BrandReference, overrides_by_report: Iterable[Mapping[str, Any]]
+) -> None:
     """COPY one report for each dict of overrides, commit, and update the planner's statistics."""
-    table = CounterfeitReport.__table__
+    table = CounterfeitReport.metadata.tables[CounterfeitReport.__tablename__]
     names = [column.name for column in table.columns if column.identity is None]
     with (
-        session.connection().connection.cursor() as cursor,
+        closing(session.connection().connection.cursor()) as cursor,
         cursor.copy(f"COPY {table.name} ({', '.join(names)}) FROM STDIN") as copy,
     ):
         for overrides in overrides_by_report:
@@ -92,7 +110,7 @@ def load_alerts(session, brand, overrides_by_report):
     session.commit()
 
 
-def _build_columns(brand, overrides):
+def _build_columns(brand: BrandReference, overrides: Mapping[str, Any]) -> dict[str, Any]:
     report_id, now = uuid4(), get_current_time()
     return {
         "id": report_id,

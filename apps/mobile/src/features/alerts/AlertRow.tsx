@@ -9,7 +9,7 @@ import { AlertThumbnail } from "./AlertThumbnail";
 import { STATUS_DISPLAYS } from "./alertStatuses";
 import { formatAlertLocation, formatAlertTitle } from "./alertText";
 
-type Props = Pick<PressableProps, "accessibilityActions" | "onAccessibilityAction"> & {
+type Props = Pick<PressableProps, "disabled" | "accessibilityActions" | "onAccessibilityAction"> & {
   alert: AlertResponse;
   /** Defaults to the report's date. Under a day heading, pass its time instead. */
   timeLabel?: string;
@@ -18,7 +18,7 @@ type Props = Pick<PressableProps, "accessibilityActions" | "onAccessibilityActio
 export function AlertRow({
   alert,
   timeLabel = formatShortDate(alert.reportedAt),
-  ...accessibilityProps
+  ...pressableProps
 }: Props) {
   const title = formatAlertTitle(alert);
   const location = formatAlertLocation(alert);
@@ -28,8 +28,9 @@ export function AlertRow({
     <SpringPressable
       aria-label={(alert.read ? facts : ["Unread", ...facts]).join(", ")}
       onPress={() => router.push(`/alerts/${alert.id}`)}
+      isDimmedWhenDisabled={false}
       style={styles.row}
-      {...accessibilityProps}
+      {...pressableProps}
     >
       <AlertThumbnail path={alert.thumbnailUrl} />
       <View style={styles.lines}>

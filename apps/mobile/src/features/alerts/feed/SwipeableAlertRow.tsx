@@ -1,6 +1,9 @@
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import Swipeable, {
+  type SwipeableMethods,
+  SwipeDirection,
+} from "react-native-gesture-handler/ReanimatedSwipeable";
 import type { AlertResponse } from "@/api/generated";
 import { Icon, type IconName, SpringPressable, Text } from "@/components";
 import { colors, radii, spacing, type Tone, tones } from "@/theme";
@@ -22,6 +25,7 @@ export function SwipeableAlertRow({ alert, timeLabel, onOpen }: Props) {
   const swipeable = useRef<SwipeableMethods>(null);
   const [swipedAlertId, setSwipedAlertId] = useState<string | null>(null);
   const { statusActions, readAction } = useRowActions(alert);
+  const isSwiped = swipedAlertId === alert.id;
   const actions = [...statusActions, readAction];
 
   // FlashList reuses this row for other alerts, which must not inherit its open actions.
@@ -36,9 +40,15 @@ export function SwipeableAlertRow({ alert, timeLabel, onOpen }: Props) {
     if (swipeable.current) onOpen(swipeable.current);
   }
 
+  function finishSwipe(direction: SwipeDirection) {
+    if (direction !== SwipeDirection.RIGHT) return;
+    readAction.perform();
+    swipeable.current?.close();
+  }
+
   function renderActions(visibleActions: RowAction[], row: SwipeableMethods) {
     return (
-      <View aria-hidden={swipedAlertId !== alert.id} style={styles.actions}>
+      <View aria-hidden={!isSwiped} style={styles.actions}>
         {visibleActions.map((action) => (
           <ActionButton key={action.label} action={action} onPerformed={row.close} />
         ))}
@@ -52,6 +62,7 @@ export function SwipeableAlertRow({ alert, timeLabel, onOpen }: Props) {
       overshootLeft={false}
       overshootRight={false}
       onSwipeableOpenStartDrag={startSwipe}
+      onSwipeableWillOpen={finishSwipe}
       onSwipeableClose={() => setSwipedAlertId(null)}
       renderLeftActions={(_progress, _translation, row) => renderActions([readAction], row)}
       renderRightActions={(_progress, _translation, row) => renderActions(statusActions, row)}
@@ -60,6 +71,8 @@ export function SwipeableAlertRow({ alert, timeLabel, onOpen }: Props) {
       <AlertRow
         alert={alert}
         timeLabel={timeLabel}
+        // A press on a swiped row only closes it.
+        disabled={isSwiped}
         accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
         onAccessibilityAction={({ nativeEvent }) =>
           actions.find(({ label }) => label === nativeEvent.actionName)?.perform()

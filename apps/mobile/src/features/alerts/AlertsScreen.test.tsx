@@ -1,0 +1,144 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
+import type { AlertResponse } from "@/api/generated";
+import { usePushPermissionStore } from "@/features/notifications/usePushRegistration";
+import { apiError, fakeApi, getPathname, renderScreen } from "@/testing";
+import { buildAlert } from "@/testing/buildAlert";
+import { AlertsScreen } from "./AlertsScreen";
+
+function serveAlerts(items: AlertResponse[], unreadAlertCount = 0) {
+  fakeApi.on("GET /alerts", { items, nextCursor: null });
+  fakeApi.on("GET /alerts/unread-count", { unreadAlertCount });
+}
+
+const findButton = (name: string | RegExp) => screen.findByRole("button", { name });
+const pressButton = async (name: string | RegExp) => fireEvent.press(await findButton(name));
+const expectQuery = (expected: Record<string, string>) =>
+  waitFor(() => expect(fakeApi.getRequests("GET /alerts").at(-1)?.query).toEqual(expected));
+
+async function performRowAction(actionName: string) {
+  const row = await findButton(/Amla Hair Oil/);
+  fireEvent(row, "accessibilityAction", { nativeEvent: { actionName } });
+}
+
+test("a row states unread, product, place, time and status under its day", async () => {
+  serveAlerts([buildAlert({ read: false })]);
+
+  await renderScreen(<AlertsScreen />);
+
+  expect(
+    await findButton("Unread, Amla Hair Oil, Bengaluru · South, 10:42 am, New"),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole("heading", { name: /^10 Mar/ })).toBeOnTheScreen();
+});
+
+test("a row without a product name shows its SKU", async () => {
+  serveAlerts([buildAlert({ productName: null })]);
+
+  await renderScreen(<AlertsScreen />);
+
+  expect(await screen.findByText("KH-HO-200")).toBeOnTheScreen();
+});
+
+test("pressing a row opens its alert", async () => {
+  serveAlerts([buildAlert()]);
+  await renderScreen(<AlertsScreen />);
+
+  await pressButton(/Amla Hair Oil/);
+
+  expect(getPathname()).toBe("/alerts/a1");
+});
+
+test("the unread chip shows 999+ where the server stopped counting", async () => {
+  serveAlerts([buildAlert()], 1000);
+
+  await renderScreen(<AlertsScreen />);
+
+  expect(await findButton("Unread · 999+")).toBeOnTheScreen();
+});
+
+test("a status chip replaces the previous status and keeps the unread filter", async () => {
+  serveAlerts([buildAlert()]);
+  await renderScreen(<AlertsScreen />);
+
+  for (const name of ["Unread", "Confirmed", "Investigating"]) await pressButton(name);
+
+  await expectQuery({ unread: "true", status: "investigating" });
+});
+
+test("the filter sheet selects a zone together with reports outside India", async () => {
+  serveAlerts([buildAlert()]);
+  await renderScreen(<AlertsScreen />);
+
+  for (const name of ["Filter alerts", "North-East", "Outside India"]) await pressButton(name);
+
+  await expectQuery({ zone: "NorthEast", outsideIndia: "true" });
+});
+
+test("a search without matches names its text", async () => {
+  serveAlerts([]);
+  await renderScreen(<AlertsScreen />);
+
+  fireEvent.changeText(screen.getByRole("searchbox"), "saffron");
+
+  expect(await screen.findByText("No alert matches “saffron”.")).toBeOnTheScreen();
+  await expectQuery({ search: "saffron" });
+});
+
+test("an analyst marks all alerts read", async () => {
+  serveAlerts([buildAlert({ read: false })], 1);
+  fakeApi.on("POST /alerts/mark-all-read", () => serveAlerts([buildAlert()]));
+  await renderScreen(<AlertsScreen />, { role: "analyst" });
+  await findButton("Unread · 1");
+
+  await pressButton("Mark all read");
+
+  expect(await findButton(/^Amla Hair Oil/)).toBeOnTheScreen();
+  expect(await findButton("Mark all read")).toBeDisabled();
+});
+
+test("an admin's row action sets the status", async () => {
+  serveAlerts([buildAlert()]);
+  fakeApi.on("PATCH /alerts/a1", buildAlert({ status: "dismissed" }));
+  await renderScreen(<AlertsScreen />);
+
+  await performRowAction("Dismiss");
+
+  expect(await screen.findByText("Marked as dismissed")).toBeOnTheScreen();
+  expect(fakeApi.getRequests("PATCH /alerts/a1")[0]?.body).toMatchObject({ status: "dismissed" });
+});
+
+test("a failed row action shows an error", async () => {
+  serveAlerts([buildAlert()]);
+  fakeApi.on("PATCH /alerts/a1", apiError(403, "admin_required"));
+  await renderScreen(<AlertsScreen />);
+
+  await performRowAction("Confirm");
+
+  expect(await screen.findByRole("alert")).toHaveTextContent(/admin/i);
+});
+
+test.each([
+  ["an analyst", { role: "analyst" }],
+  ["an admin who is offline", { isOffline: true }],
+] as const)("%s has no row actions", async (_, options) => {
+  serveAlerts([buildAlert()]);
+
+  await renderScreen(<AlertsScreen />, options);
+
+  expect(await findButton(/Amla Hair Oil/)).not.toHaveProp("accessibilityActions");
+});
+
+test("with notifications denied the feed prompts, and refreshes when it is opened again", async () => {
+  serveAlerts([]);
+  usePushPermissionStore.setState({ isDenied: true });
+  await renderScreen(<AlertsScreen />);
+  await screen.findByText("No counterfeit reports");
+  await act(async () => router.push("/files"));
+  serveAlerts([buildAlert()]);
+
+  await act(async () => router.back());
+
+  expect(await findButton(/Amla Hair Oil/)).toBeOnTheScreen();
+  expect(screen.getByText("Notifications are off on this phone")).toBeOnTheScreen();
+});
