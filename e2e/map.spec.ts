@@ -2,15 +2,12 @@ import type { Locator, Page } from "@playwright/test";
 import { riskColors } from "../apps/mobile/src/theme/colors";
 import { expect, openApp, test } from "./support";
 import { postReport } from "./support/alerts";
+import { getButton } from "./support/locators";
 
 type Point = { x: number; y: number };
 
 const MUMBAI = { lat: 19.0728, lng: 72.8826 };
 const PUNE = { lat: 18.5196, lng: 73.8553 };
-
-function findButton(page: Page, name: string): Locator {
-  return page.getByRole("button", { name, exact: true });
-}
 
 async function getCentre(locator: Locator): Promise<Point> {
   const box = await locator.boundingBox();
@@ -18,7 +15,7 @@ async function getCentre(locator: Locator): Promise<Point> {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
-/** Puts fingers down at the first frame's points, moves them through the rest, and lifts them. */
+/** Dispatches one touch gesture; `getFrame` gives the touch points at a progress of 0 to 1. */
 async function performTouch(page: Page, getFrame: (progress: number) => Point[]): Promise<void> {
   const stepCount = 20;
   const session = await page.context().newCDPSession(page);
@@ -38,10 +35,10 @@ test("acceptance 8: five reports in West this month tint it medium", async ({
   for (let index = 0; index < 5; index++) await postReport(consumerApi, MUMBAI);
 
   await openApp(page, admin);
-  await findButton(page, "Menu").click();
-  await findButton(page, "Zone map").click();
+  await getButton(page, "Menu").click();
+  await getButton(page, "Zone map").click();
 
-  await expect(findButton(page, "West, 5 reports, risk medium")).toBeVisible();
+  await expect(getButton(page, "West, 5 reports, risk medium")).toBeVisible();
   await expect(page.getByTestId("outline-map").getByTestId("zone-West")).toHaveAttribute(
     "fill",
     new RegExp(`^${riskColors.medium}`),
@@ -58,7 +55,7 @@ test("a new report appears on the open map, and its marker opens it", async ({
 
   const reportId = await postReport(consumerApi);
 
-  await findButton(page, "Report in Bengaluru").tap();
+  await getButton(page, "Report in Bengaluru").tap();
   await expect(page).toHaveURL(new RegExp(`/alerts/${reportId}`));
 });
 
@@ -70,9 +67,9 @@ test("a cluster splits, and reports at one point open as a list", async ({
   for (const location of [MUMBAI, MUMBAI, PUNE]) await postReport(consumerApi, location);
   await openApp(page, admin, "/map");
 
-  await findButton(page, "3 reports near Mumbai").click();
-  await expect(findButton(page, "Report in Pune")).toBeVisible();
-  await findButton(page, "2 reports near Mumbai").click();
+  await getButton(page, "3 reports near Mumbai").click();
+  await expect(getButton(page, "Report in Pune")).toBeVisible();
+  await getButton(page, "2 reports near Mumbai").click();
 
   await expect(page.getByText("Mumbai · West")).toHaveCount(2);
   await expect(page.getByText("Pune · West")).toHaveCount(0);
@@ -85,7 +82,7 @@ test("the map follows a drag and a pinch, and a tap opens a zone", async ({
 }) => {
   for (const location of [MUMBAI, MUMBAI, PUNE]) await postReport(consumerApi, location);
   await openApp(page, admin, "/map");
-  const cluster = findButton(page, "3 reports near Mumbai");
+  const cluster = getButton(page, "3 reports near Mumbai");
   const start = await getCentre(cluster);
 
   await performTouch(page, (progress) => [{ x: start.x + 120 * progress, y: start.y }]);
@@ -95,9 +92,9 @@ test("the map follows a drag and a pinch, and a tap opens a zone", async ({
   await performTouch(page, (progress) =>
     [-1, 1].map((side) => ({ x: x + side * 10 * 16 ** progress, y })),
   );
-  await expect(findButton(page, "Report in Pune")).toBeVisible();
+  await expect(getButton(page, "Report in Pune")).toBeVisible();
 
-  const pune = await getCentre(findButton(page, "Report in Pune"));
-  await page.touchscreen.tap(pune.x + 30, pune.y - 60);
+  const pune = await getCentre(getButton(page, "Report in Pune"));
+  await page.touchscreen.tap(pune.x + 10, pune.y + 60);
   await expect(page.getByRole("heading", { name: "West zone" })).toBeVisible();
 });

@@ -28,7 +28,7 @@ test("map of the demo brand", async ({ page, demo }) => {
 
   await disconnectApi(page);
   await page.reload();
-  await expect(page.getByText("You’re offline")).toBeVisible();
+  await expect(page.getByRole("alert").getByText("You’re offline")).toBeVisible();
   await captureScreen(page, "map-offline");
 });
 

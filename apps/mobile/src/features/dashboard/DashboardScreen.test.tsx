@@ -1,11 +1,9 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import type { DashboardResponse } from "@/api/generated";
 import { buildFile } from "@/features/files/testData";
+import { DAY_MS, MINUTE_MS } from "@/lib/indiaTime";
 import { apiError, fakeApi, getPathname, getSearchParams, renderScreen } from "@/testing";
 import { DashboardScreen } from "./DashboardScreen";
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const EMPTY_DASHBOARD: DashboardResponse = {
   recentFrom: "2026-12-12",

@@ -63,7 +63,7 @@ export function DashboardScreen() {
             ) : (
               <FirstUploadPrompt />
             )}
-            {dashboard.recentAlertCount > 0 && <HotspotsSection />}
+            {(dashboard.lastUpload || dashboard.recentAlertCount > 0) && <HotspotsSection />}
           </>
         )}
       </QueryView>

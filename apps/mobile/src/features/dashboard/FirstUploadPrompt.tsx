@@ -12,7 +12,7 @@ export function FirstUploadPrompt() {
         <EmptyState
           icon="cloud-upload-outline"
           title="Upload your first product file"
-          message="An Excel sheet of your sales fills your reports and names the products in your alerts."
+          message="Your Excel sales sheet fills the reports and names the products in alerts."
           action={{
             label: "Upload a file",
             icon: "add",

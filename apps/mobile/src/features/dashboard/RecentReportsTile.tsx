@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { DashboardResponse } from "@/api/generated";
 import { BarChart, Card, ChangeIndicator, Text } from "@/components";
 import { IndiaThumbnail } from "@/features/map/IndiaThumbnail";
-import { formatNumber } from "@/lib/numbers";
+import { formatCompactNumber, formatNumber } from "@/lib/numbers";
 import { formatCount } from "@/lib/text";
 import { formatZone } from "@/lib/zones";
 import { spacing } from "@/theme";
@@ -43,7 +43,7 @@ export function RecentReportsTile({ dashboard }: Props) {
         <View style={styles.figures}>
           <View>
             <Text variant="hero" numberOfLines={1} adjustsFontSizeToFit>
-              {formatNumber(dashboard.recentAlertCount)}
+              {formatCompactNumber(dashboard.recentAlertCount)}
             </Text>
             <RecentChange dashboard={dashboard} />
           </View>

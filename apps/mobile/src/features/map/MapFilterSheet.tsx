@@ -47,7 +47,7 @@ export function MapFilterSheet({ isVisible, selection, onChange, onClose }: Prop
       />
       <SwitchRow
         title="Hide dismissed"
-        subtitle="Leave dismissed reports out of the counts and markers"
+        subtitle="Leave them out of counts and markers"
         value={draft.hideDismissed}
         onValueChange={(hideDismissed) => setEditedSelection({ ...draft, hideDismissed })}
       />

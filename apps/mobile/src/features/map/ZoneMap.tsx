@@ -17,6 +17,8 @@ import type { ZoneRisk } from "./zoneTints";
 
 const ZOOM_RANGE = { min: 2.5, max: MAX_ZOOM };
 const VIEWPORT_MARGIN = 2 * sizes.touchTarget;
+/** The space kept for Google's logo or the scale bar. */
+const CAPTION_HEIGHT = 40;
 const NO_ZONES: readonly ZoneRisk[] = [];
 
 export type ZoneMapHandle = { showAllIndia: () => void };
@@ -28,7 +30,7 @@ type Props = {
   navigation: MapNavigation;
   viewSize: Size;
   bottomInset: number;
-  /** Controls to place above the zoom buttons. */
+  /** Controls for the top right corner. */
   children: ReactNode;
 };
 
@@ -89,43 +91,37 @@ export function ZoneMap({ ref, filter, overview, navigation, viewSize, ...props 
       ) : (
         <OutlineMap {...canvasProps} />
       )}
-      <View style={styles.controls}>
-        {props.children}
-        <View style={styles.buttons}>
-          {canShowStreetMap && (
-            <RoundButton
-              icon="layers-outline"
-              label={isStreetMapShown ? "Show the outline map" : "Show the street map"}
-              onPress={() => setPrefersStreetMap(!isStreetMapShown)}
-            />
-          )}
+      <View style={styles.topControls}>{props.children}</View>
+      <View style={[styles.buttons, { bottom: props.bottomInset + CAPTION_HEIGHT }]}>
+        <RoundButton
+          icon="add"
+          label="Zoom in"
+          isDisabled={current.zoom >= ZOOM_RANGE.max}
+          onPress={() => changeZoom(1)}
+        />
+        <RoundButton
+          icon="remove"
+          label="Zoom out"
+          isDisabled={current.zoom <= ZOOM_RANGE.min}
+          onPress={() => changeZoom(-1)}
+        />
+      </View>
+      {canShowStreetMap && (
+        <View style={[styles.layerButton, { bottom: props.bottomInset + spacing.md }]}>
           <RoundButton
-            icon="remove"
-            label="Zoom out"
-            isDisabled={current.zoom <= ZOOM_RANGE.min}
-            onPress={() => changeZoom(-1)}
-          />
-          <RoundButton
-            icon="add"
-            label="Zoom in"
-            isDisabled={current.zoom >= ZOOM_RANGE.max}
-            onPress={() => changeZoom(1)}
+            icon="layers-outline"
+            label={isStreetMapShown ? "Show the outline map" : "Show the street map"}
+            onPress={() => setPrefersStreetMap(!isStreetMapShown)}
           />
         </View>
-      </View>
+      )}
     </View>
   );
 }
 
+// The controls sit in the corners that India leaves free.
 const styles = StyleSheet.create({
-  controls: {
-    position: "absolute",
-    top: spacing.md,
-    left: spacing.gutter,
-    right: spacing.gutter,
-    alignItems: "flex-end",
-    gap: spacing.sm,
-    pointerEvents: "box-none",
-  },
-  buttons: { flexDirection: "row", gap: spacing.sm },
+  topControls: { position: "absolute", top: spacing.md, right: spacing.gutter },
+  buttons: { position: "absolute", left: spacing.md, gap: spacing.sm },
+  layerButton: { position: "absolute", right: spacing.md },
 });

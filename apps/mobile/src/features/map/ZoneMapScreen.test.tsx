@@ -3,7 +3,7 @@ import { invalidateTags } from "@/api";
 import { getCurrentPeriod } from "@/lib/periods";
 import { apiError, fakeApi, getPathname, getSearchParams } from "@/testing";
 import { REFRESH_INTERVAL_MS } from "./queries";
-import { buildZoneMap, getLastMapQuery, PERIOD, renderZoneMap } from "./testing";
+import { buildZoneMap, getLastMapQuery, PERIOD, renderZoneMap } from "./testSupport";
 
 const WEST_ROW = "West, 5 reports, risk medium";
 
@@ -13,7 +13,8 @@ describe("period", () => {
   it("is the one passed by the report", async () => {
     await renderZoneMap({ params: { ...PERIOD, hideDismissed: "true" } });
 
-    expect(await screen.findByText("Q1 · FY 2026–27 · Dismissed hidden")).toBeOnTheScreen();
+    expect(await screen.findByText("Q1 · FY 2026–27")).toBeOnTheScreen();
+    expect(screen.getByText("Dismissed reports are hidden")).toBeOnTheScreen();
     expect(getLastMapQuery()).toMatchObject({ ...PERIOD, hideDismissed: "true" });
   });
 
@@ -34,7 +35,7 @@ describe("period", () => {
 
     fireEvent.press(await screen.findByLabelText("Q1 · FY 2026–27"));
     fireEvent.press(await screen.findByText("Half-year"));
-    fireEvent(screen.getByRole("switch"), "valueChange", true);
+    fireEvent(screen.getByLabelText("Hide dismissed"), "valueChange", true);
     fireEvent.press(screen.getByText("Show on map"));
 
     await waitFor(() =>

@@ -1,10 +1,9 @@
-import { useLocalSearchParams, useRouter } from "expo-router";
+import { Stack, useLocalSearchParams, useRouter } from "expo-router";
 import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { QueryBanner } from "@/api";
 import { Chip, RoundButton, Screen, ScreenHeader } from "@/components";
 import { formatPeriod, getCurrentPeriod, type Period, parseRange, toPeriod } from "@/lib/periods";
-import { joinFacts } from "@/lib/text";
 import { colors, sizes } from "@/theme";
 import { MapFilterSheet } from "./MapFilterSheet";
 import { ZonePanel } from "./panel/ZonePanel";
@@ -52,6 +51,8 @@ export function ZoneMapScreen() {
       }
       banner={<QueryBanner query={overview} />}
     >
+      {/* From iOS 26 a drag anywhere would go back instead of panning the map. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <View testID="map-area" style={styles.area} onLayout={handleAreaLayout}>
         {areaSize && panelSize && (
           <ZoneMap
@@ -63,14 +64,14 @@ export function ZoneMapScreen() {
             bottomInset={panelSize.height}
           >
             <Chip
-              label={joinFacts(formatPeriod(period), hideDismissed ? "Dismissed hidden" : null)}
+              label={formatPeriod(period)}
               trailingIcon="chevron-down"
               onPress={() => setIsSheetVisible(true)}
             />
           </ZoneMap>
         )}
         <View testID="zone-panel" onLayout={handlePanelLayout}>
-          <ZonePanel query={overview} navigation={navigation} />
+          <ZonePanel query={overview} hideDismissed={hideDismissed} navigation={navigation} />
         </View>
       </View>
       <MapFilterSheet

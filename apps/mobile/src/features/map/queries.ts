@@ -36,7 +36,7 @@ export function useViewportMarkers(
     ...getZoneMapOptions({ query: { ...filter, ...bounds, zoom } }),
     enabled: !isOverview,
     refetchInterval: REFRESH_INTERVAL_MS,
-    gcTime: REFRESH_INTERVAL_MS,
+    gcTime: 0,
     meta: { isCachedOffline: false },
     placeholderData: (previousData, previousQuery) => {
       const previous = previousQuery?.queryKey[0].query;

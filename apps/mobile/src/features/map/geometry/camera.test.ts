@@ -2,6 +2,7 @@ import {
   clampCamera,
   fitBounds,
   getBounds,
+  getViewBounds,
   interpolateCamera,
   panCamera,
   toCoordinate,
@@ -54,6 +55,10 @@ it("keeps the camera within bounds", () => {
   const camera = clampCamera({ lat: 60, lng: 0, zoom: 4 }, getBounds([DELHI, CHENNAI]));
 
   expect(camera).toEqual({ ...DELHI, zoom: 4 });
+});
+
+it("ends the view's bounds at the antimeridian", () => {
+  expect(getViewBounds({ lat: 0, lng: 179, zoom: 3 }, SIZE, 0).east).toBe(180);
 });
 
 it("ends an interpolation at the end camera", () => {

@@ -37,10 +37,11 @@ export function toCoordinate(point: Point, camera: MapCamera, size: Size): Coord
 
 /** Returns the area that a view of `size` shows, extended by `margin` points on each side. */
 export function getViewBounds(camera: MapCamera, size: Size, margin: number): Bounds {
-  return getBounds([
+  const bounds = getBounds([
     toCoordinate({ x: -margin, y: -margin }, camera, size),
     toCoordinate({ x: size.width + margin, y: size.height + margin }, camera, size),
   ]);
+  return { ...bounds, west: Math.max(bounds.west, -180), east: Math.min(bounds.east, 180) };
 }
 
 export function containsCoordinate(bounds: Bounds, { lat, lng }: Coordinate): boolean {

@@ -11,7 +11,7 @@ import {
   PERIOD,
   renderZoneMap,
   VIEW_SIZE,
-} from "../testing";
+} from "../testSupport";
 
 const CLUSTER_LABEL = "21 reports near Delhi";
 
@@ -19,6 +19,14 @@ async function fireGesture(testId: string, events: object[]) {
   await screen.findByLabelText(CLUSTER_LABEL);
   await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
 }
+
+function tapMap(point: { x: number; y: number }) {
+  return fireGesture("map-tap", [point, point]);
+}
+
+// Camera animations then advance only inside `act`.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 it("outlines each zone in the colour of its risk", async () => {
   await renderZoneMap();
@@ -39,7 +47,7 @@ it("needs one request to show all of India", async () => {
 it("opens the zone under a tap", async () => {
   await renderZoneMap();
 
-  await fireGesture("map-tap", [{ x: 140, y: VIEW_SIZE.height / 2 }]);
+  await tapMap({ x: 140, y: VIEW_SIZE.height / 2 });
 
   expect(getSearchParams()).toMatchObject({ ...PERIOD, zone: "Central" });
 });
@@ -47,7 +55,7 @@ it("opens the zone under a tap", async () => {
 it("ignores a tap on the sea", async () => {
   await renderZoneMap();
 
-  await fireGesture("map-tap", [{ x: 20, y: 400 }]);
+  await tapMap({ x: 20, y: 400 });
 
   expect(getPathname()).toBe(SCREEN_PATH);
 });

@@ -1,62 +1,28 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { GestureDetector } from "react-native-gesture-handler";
 import Svg from "react-native-svg";
 import type { Coordinate } from "@/services/streetMap";
 import { spacing } from "@/theme";
 import type { MapCanvasProps } from "../canvasProps";
-import {
-  clamp,
-  clampCamera,
-  panCamera,
-  toCoordinate,
-  toViewPoint,
-  zoomCamera,
-} from "../geometry/camera";
-import { findZone, INDIA_BOUNDS } from "../geometry/outlines";
+import { toViewPoint } from "../geometry/camera";
 import { HotspotBadge } from "./HotspotBadge";
 import { ReportMarker } from "./ReportMarker";
 import { ScaleBar } from "./ScaleBar";
 import { useAnimatedCamera } from "./useAnimatedCamera";
+import { useMapGestures } from "./useMapGestures";
 import { ZoneLayer } from "./ZoneLayer";
 
 /** From this zoom the coast and borders are often out of view, so labels and a scale appear. */
 const DETAIL_ZOOM = 5.5;
-const MAX_TAP_DISTANCE = 10;
+const ANCHOR_SIZE = 120;
 
 /** The zone map drawn in SVG, which needs no key, tiles or connection. */
 export function OutlineMap(props: MapCanvasProps) {
-  const { zones, markers, hotspots, viewSize, bottomInset, zoomRange } = props;
+  const { zones, markers, hotspots, viewSize, bottomInset } = props;
   const { camera, moveCamera, getCamera } = useAnimatedCamera(props.targetCamera);
+  const { panAndPinch, zoneTap } = useMapGestures(props, getCamera, moveCamera);
   const isDetailed = camera.zoom >= DETAIL_ZOOM;
-
-  const pan = Gesture.Pan()
-    .withTestId("map-pan")
-    .runOnJS(true)
-    .averageTouches(true)
-    .onChange(({ changeX, changeY }) => {
-      moveCamera(clampCamera(panCamera(getCamera(), { x: changeX, y: changeY }), INDIA_BOUNDS));
-    })
-    .onEnd(() => props.onCameraChange(getCamera()));
-
-  const pinch = Gesture.Pinch()
-    .withTestId("map-pinch")
-    .runOnJS(true)
-    .onChange(({ scaleChange, focalX, focalY }) => {
-      const zoom = clamp(getCamera().zoom + Math.log2(scaleChange), zoomRange.min, zoomRange.max);
-      const zoomedCamera = zoomCamera(getCamera(), zoom, { x: focalX, y: focalY }, viewSize);
-      moveCamera(clampCamera(zoomedCamera, INDIA_BOUNDS));
-    })
-    .onEnd(() => props.onCameraChange(getCamera()));
-
-  const tap = Gesture.Tap()
-    .withTestId("map-tap")
-    .runOnJS(true)
-    .maxDistance(MAX_TAP_DISTANCE)
-    .onStart((point) => {
-      const zone = findZone(toCoordinate(point, getCamera(), viewSize));
-      if (zone) props.onZonePress(zone);
-    });
 
   function renderAt(coordinate: Coordinate, key: string, content: ReactNode) {
     const { x, y } = toViewPoint(coordinate, camera, viewSize);
@@ -72,9 +38,9 @@ export function OutlineMap(props: MapCanvasProps) {
   }
 
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(pan, pinch)}>
+    <GestureDetector gesture={panAndPinch}>
       <View testID="outline-map" collapsable={false} style={styles.map}>
-        <GestureDetector gesture={tap}>
+        <GestureDetector gesture={zoneTap}>
           <View aria-hidden collapsable={false}>
             <Svg width={viewSize.width} height={viewSize.height + bottomInset}>
               <ZoneLayer
@@ -110,8 +76,6 @@ export function OutlineMap(props: MapCanvasProps) {
     </GestureDetector>
   );
 }
-
-const ANCHOR_SIZE = 120;
 
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: "hidden" },

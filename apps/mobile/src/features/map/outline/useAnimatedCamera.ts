@@ -37,6 +37,8 @@ export function useAnimatedCamera(targetCamera: MapCamera) {
     return () => cancelAnimationFrame(frameRef.current);
   }, [targetCamera, isMotionReduced, moveCamera]);
 
-  /** `getCamera` sees moves that React has not rendered yet. */
-  return { camera, moveCamera, getCamera: () => cameraRef.current };
+  // Unlike `camera`, this sees moves that React has not rendered yet.
+  const getCamera = useCallback(() => cameraRef.current, []);
+
+  return { camera, moveCamera, getCamera };
 }

@@ -16,15 +16,20 @@ import { ZoneRow } from "./ZoneRow";
 const MIN_LIST_HEIGHT = 3.5 * sizes.touchTarget;
 const HEIGHT_RESERVED_FOR_MAP = 520;
 
-type Props = { query: UseQueryResult<ZoneMapResponse, unknown>; navigation: MapNavigation };
+type Props = {
+  query: UseQueryResult<ZoneMapResponse, unknown>;
+  hideDismissed: boolean;
+  navigation: MapNavigation;
+};
 
-function formatTotal({ zones }: ZoneMapResponse): string {
+function formatTotal({ zones, outsideIndiaCount }: ZoneMapResponse): string {
   const total = zones.reduce((sum, { reportCount }) => sum + reportCount, 0);
-  return total === 0 ? "No reports" : formatCount(total, "report");
+  const count = total === 0 ? "No reports" : formatCount(total, "report");
+  return outsideIndiaCount > 0 ? `${count} in India` : count;
 }
 
 /** The floating zone list, which is also the map's accessible form. */
-export function ZonePanel({ query, navigation }: Props) {
+export function ZonePanel({ query, hideDismissed, navigation }: Props) {
   const [isExpanded, setIsExpanded] = useState(true);
   const { height } = useWindowDimensions();
   const listStyle = { maxHeight: Math.max(MIN_LIST_HEIGHT, height - HEIGHT_RESERVED_FOR_MAP) };
@@ -51,6 +56,11 @@ export function ZonePanel({ query, navigation }: Props) {
                 <RefreshStatus updatedAt={query.dataUpdatedAt} hasFailed={query.isError} />
               )}
             </View>
+            {hideDismissed && (
+              <Text variant="secondary" tone="muted">
+                Dismissed reports are hidden
+              </Text>
+            )}
           </SpringPressable>
         </View>
       </GestureDetector>

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import type { StreetMapProps } from "@/services/streetMap";
 import { fakeApi, getPathname, getSearchParams } from "@/testing";
 import { riskColors } from "@/theme";
-import { DELHI_HOTSPOT, getLastMapQuery, renderZoneMap } from "../testing";
+import { DELHI_HOTSPOT, getLastMapQuery, renderZoneMap } from "../testSupport";
 import { getClusterIcon } from "./pinIcons";
 import { TILE_TIMEOUT_MS } from "./StreetZoneMap";
 
