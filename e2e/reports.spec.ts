@@ -15,6 +15,7 @@ import {
 import { postReport } from "./support/alerts";
 import { importFile, readWorkbook } from "./support/files";
 import { getButton } from "./support/locators";
+import { pickDate } from "./support/offers";
 
 const Q1_ROUTE = "/reports?type=sales&from=2026-04-01&to=2026-06-30";
 // The sum of price × units over the workbook's rows from April to June 2026.
@@ -26,12 +27,6 @@ async function openQ1Sales(page: Page, admin: Account, member = admin): Promise<
   await importFile(admin, readWorkbook("valid-100-rows.xlsx"));
   await openApp(page, member, Q1_ROUTE);
   await expect(page.getByText("Total sales")).toBeVisible();
-}
-
-async function pickDate(page: Page, label: string, date: string): Promise<void> {
-  await page.getByRole("button", { name: new RegExp(`^${label}`) }).click();
-  await page.getByTestId("date-picker-input").fill(date);
-  await getButton(page, "Done").click();
 }
 
 async function downloadExport(page: Page, kind: RegExp): Promise<string> {
@@ -93,6 +88,16 @@ test("a slice of the donut opens its records", async ({ page, admin }) => {
 
   await expect(page.getByRole("heading", { name: category })).toBeVisible();
   await expect(page.getByText(/^₹[\d,.]+ × [\d,]+$/).first()).toBeVisible();
+});
+
+test("the period is kept while another tab is open", async ({ page, admin }) => {
+  await openQ1Sales(page, admin);
+  await getButton(page, "Half-year").click();
+
+  await page.getByRole("tab", { name: /Files/ }).click();
+  await page.getByRole("tab", { name: /Reports/ }).click();
+
+  await expect(page.getByText("H1 · FY 2026–27")).toBeVisible();
 });
 
 test("Download prints the server's document, and saves the records", async ({ page, admin }) => {

@@ -16,6 +16,8 @@ import {
 import { formatCount } from "@/lib/text";
 import { spacing } from "@/theme";
 
+const DATE_FIELD_MIN_WIDTH = 150;
+
 type Props = { period: Period; onChange: (period: Period) => void };
 
 /** The period's kind, dates and arrows. `children` go below the arrows while the range is valid. */
@@ -48,7 +50,7 @@ export function PeriodPicker({ period, onChange, children }: Props & { children?
 
 function CustomDates({ period, onChange }: Props) {
   const renderField = (label: string, name: "from" | "to") => (
-    <View style={styles.flexible}>
+    <View style={styles.date}>
       <DateField
         label={label}
         value={period[name]}
@@ -94,7 +96,8 @@ function PeriodArrows({ period, onChange }: Props) {
 
 const styles = StyleSheet.create({
   picker: { gap: spacing.md },
-  dates: { flexDirection: "row", gap: spacing.md },
+  dates: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
+  date: { flexGrow: 1, flexBasis: DATE_FIELD_MIN_WIDTH },
   arrows: {
     flexDirection: "row",
     alignItems: "center",

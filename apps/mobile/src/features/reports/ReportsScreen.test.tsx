@@ -67,6 +67,7 @@ describe("sales", () => {
     await renderReport(buildSalesReport({ comparison }));
 
     expect(await screen.findByText("₹4.82 Cr")).toBeOnTheScreen();
+    expect(screen.getByText("₹4,82,00,000.50")).toBeOnTheScreen();
     expect(screen.getByLabelText("Up 8.4% on Q4")).toBeOnTheScreen();
     expect(screen.getByLabelText("Hair care, ₹3,61,50,000.50, 75.0%")).toBeOnTheScreen();
   });

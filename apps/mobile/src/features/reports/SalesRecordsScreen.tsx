@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { Redirect, useLocalSearchParams, useRouter } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { PagedList, QueryBanner, useCursorList } from "@/api";
+import type { ProductResponse } from "@/api/generated";
 import {
   getReportOptions,
   listReportRecordsInfiniteOptions,
@@ -40,7 +41,7 @@ function SalesRecords(slice: Slice) {
       header={<ScreenHeader title={category ?? "Other categories"} onBack={router.back} />}
       banner={<QueryBanner query={list} />}
     >
-      <PagedList
+      <PagedList<ProductResponse>
         list={list}
         data={sales}
         keyExtractor={({ id }) => id}

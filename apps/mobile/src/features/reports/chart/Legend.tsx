@@ -1,6 +1,16 @@
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { Badge, Dot, Icon, RowGroup, SpringPressable, Text, TextButton } from "@/components";
+import {
+  Badge,
+  Divider,
+  Dot,
+  Icon,
+  KeyValueRow,
+  RowGroup,
+  SpringPressable,
+  Text,
+  TextButton,
+} from "@/components";
 import { formatNumber, formatPercent } from "@/lib/numbers";
 import { formatCount, joinFacts } from "@/lib/text";
 import { formatRiskLevel } from "@/lib/zones";
@@ -42,6 +52,16 @@ export function Legend({ data, onOpenSlice }: { data: ChartData; onOpenSlice: Op
         </View>
       )}
     </View>
+  );
+}
+
+/** The exact total, which the donut's headline rounds. */
+export function LegendTotal({ valueText }: { valueText: string }) {
+  return (
+    <>
+      <Divider />
+      <KeyValueRow label="Total" value={valueText} isMono />
+    </>
   );
 }
 

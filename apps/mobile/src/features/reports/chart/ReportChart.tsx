@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { ChangeIndicator, Skeleton, SkeletonGroup, Text } from "@/components";
-import { formatCompactMoney } from "@/lib/money";
+import { formatCompactMoney, formatMoney } from "@/lib/money";
 import { formatCompactNumber } from "@/lib/numbers";
 import { radii, spacing } from "@/theme";
 import { describeComparison, formatComparisonSuffix, type Report } from "../reportText";
@@ -9,10 +9,11 @@ import type { ReportSelection } from "../selection";
 import type { SliceTarget } from "../useReportNavigation";
 import { buildChartData } from "./chartData";
 import { DONUT_INNER_RADIUS, DONUT_RADIUS, Donut } from "./Donut";
-import { Legend } from "./Legend";
+import { Legend, LegendTotal } from "./Legend";
 
 // Above this font scale the total no longer fits in the donut's hole, and goes below the donut.
 const MAX_INSET_FONT_SCALE = 1.15;
+const MAX_TITLE_LENGTH = 9;
 const SKELETON_ROW_WIDTHS = ["100%", "92%", "96%", "88%"] as const;
 
 type Props = {
@@ -39,21 +40,25 @@ export function ReportChart({ report, selection, onOpenSlice }: Props) {
           {comparisonNote}
         </Text>
       )}
-      <Legend data={data} onOpenSlice={onOpenSlice} />
+      <View>
+        <Legend data={data} onOpenSlice={onOpenSlice} />
+        {report.type === "sales" && <LegendTotal valueText={formatMoney(report.total)} />}
+      </View>
     </View>
   );
 }
 
 function Total({ report, selection }: Omit<Props, "onOpenSlice">) {
   const isSales = report.type === "sales";
+  const total = isSales ? formatCompactMoney(report.total) : formatCompactNumber(report.total);
   const countLabel = selection.hideDismissed ? "Not dismissed" : "Total reports";
   return (
     <>
       <Text variant="secondary" tone="muted" align="center">
         {isSales ? "Total sales" : countLabel}
       </Text>
-      <Text variant="title" align="center" numberOfLines={1} adjustsFontSizeToFit>
-        {isSales ? formatCompactMoney(report.total) : formatCompactNumber(report.total)}
+      <Text variant={total.length > MAX_TITLE_LENGTH ? "heading" : "title"} align="center">
+        {total}
       </Text>
       {report.comparison && (
         <ChangeIndicator

@@ -1,4 +1,4 @@
-import { useMutation } from "@tanstack/react-query";
+import { partialMatchKey, useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { queryClient } from "@/api";
 import type { ReportEmailInput } from "@/api/generated";
@@ -51,7 +51,9 @@ export function useReportEmail({ initialAddresses, isVisible, onSent }: Options)
       return setDraft({ ...committed, error: "Add at least one address." });
     }
     setDraft(committed);
-    const exportId = request.exportId ?? failure?.exportId;
+    // The report on screen can change while an email is in flight and its sheet is closed.
+    const isRetry = partialMatchKey([mutation.variables?.body], [request]);
+    const exportId = request.exportId ?? (isRetry ? failure?.exportId : undefined);
     mutation.mutate({ body: { ...request, exportId, recipients: committed.addresses } });
   }
 
