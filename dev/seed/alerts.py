@@ -52,7 +52,7 @@ DESCRIPTIONS = [
     "The cap has no seal and the label is lighter than on my last one.",
     "The QR code on the pack does not scan.",
     "It smells of chemicals, nothing like the one I always buy.",
-    "“Herbals” is spelt “Harbals” on the back of the pack.",
+    "The back of the pack says Harbals instead of Herbals.",
     "Sold at half the MRP, and the shopkeeper would not give a bill.",
     "The expiry date is on a sticker, pasted over another date.",
     "The print is blurred and the hologram is missing.",
@@ -60,7 +60,7 @@ DESCRIPTIONS = [
     "पैकेट पर छपाई धुंधली है और खुशबू भी अलग है।",
     "The pack was only three-quarters full and had no batch stamp.",
 ]
-_NOTES = {
+_NOTES: dict[AlertStatus, list[str | None]] = {
     AlertStatus.INVESTIGATING: [
         "Asked the area sales manager to make a test purchase.",
         "Called the consumer. They will courier the pack to us.",

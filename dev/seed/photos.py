@@ -36,7 +36,7 @@ def _draw_bottle(color: str, height: int) -> Image.Image:
     bottle = Image.new("RGBA", (round(_BOTTLE_SIZE[0] * scale), height * _SUPERSAMPLING))
     shapes = [
         ((37, 2, 93, 76), 8, _blend_colors(color, "white", 0.65)),
-        ((2, 70, 128, 298), 28, color),
+        ((2, 70, 128, 298), 28, ImageColor.getrgb(color)),
         ((2, 138, 128, 232), 0, _blend_colors(color, "white", 0.85)),
         ((22, 164, 108, 176), 3, _blend_colors(color, "black", 0.3)),
         ((22, 192, 78, 201), 3, _blend_colors(color, "white", 0.2)),

@@ -82,7 +82,7 @@ test("detail, photo and status change", async ({ page, demo }) => {
 test("detail for an analyst, with its history", async ({ page, demo }) => {
   await openCompleteAlert(page, demo.analyst, "confirmed");
   await captureScreen(page, "alerts-detail-analyst");
-  await page.getByText(/\d+\.\d{5}, \d+\.\d{5}/).scrollIntoViewIfNeeded();
+  await page.getByText(/\d+\.\d{5},\s\d+\.\d{5}/).scrollIntoViewIfNeeded();
   await captureScreen(page, "alerts-detail-history");
 });
 

@@ -51,6 +51,15 @@ def test_unread_count_stops_at_1000(session, brand, analyst_client):
     assert get_unread_count(analyst_client) == 1000
 
 
+def test_unread_filter_skips_read_alert_among_over_1000_unread(session, brand, analyst_client):
+    load_alerts(session, brand, generate_alerts(1001))
+    unread_alert, read_alert = create_alert(session, brand), create_alert(session, brand)
+
+    set_read(analyst_client, read_alert, True)
+
+    assert list_ids(analyst_client, unread=True)[0] == str(unread_alert.id)
+
+
 def test_mark_all_read_affects_that_member_alone(session, brand, admin_client, analyst_client):
     create_alert(session, brand)
 

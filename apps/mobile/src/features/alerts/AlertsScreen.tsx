@@ -1,16 +1,16 @@
 import { useQuery } from "@tanstack/react-query";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { invalidateTags, QueryBanner, useIsOffline, useRefetchOnFocus } from "@/api";
 import { getUnreadAlertCountOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { RoundButton, Screen, ScreenHeader, SearchField } from "@/components";
 import { NotificationPermissionPrompt } from "@/features/notifications/NotificationPermissionPrompt";
 import { spacing } from "@/theme";
-import { AlertFeed } from "./feed/AlertFeed";
+import { AlertFeed, type AlertFeedRef } from "./feed/AlertFeed";
 import { FeedEmptyState } from "./feed/FeedEmptyState";
 import { FilterChips } from "./feed/FilterChips";
 import { FilterSheet } from "./feed/FilterSheet";
-import { EMPTY_FILTER, isFilterApplied, toAlertQuery } from "./feed/feedFilter";
+import { EMPTY_FILTER, type FeedFilter, isFilterApplied, toAlertQuery } from "./feed/feedFilter";
 import { useAlertList, useMarkAllRead } from "./queries";
 
 // Also refreshes the unread count, which the tab badge shows.
@@ -20,11 +20,22 @@ export function AlertsScreen() {
   const [search, setSearch] = useState("");
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false);
+  const feed = useRef<AlertFeedRef>(null);
   const isOffline = useIsOffline();
   const list = useAlertList(toAlertQuery(filter, search));
   const unreadCount = useQuery(getUnreadAlertCountOptions()).data?.unreadAlertCount ?? 0;
   const markAllRead = useMarkAllRead();
   useRefetchOnFocus(refreshAlerts);
+
+  function applySearch(nextSearch: string) {
+    setSearch(nextSearch);
+    feed.current?.scrollToTop();
+  }
+
+  function applyFilter(nextFilter: FeedFilter) {
+    setFilter(nextFilter);
+    feed.current?.scrollToTop();
+  }
 
   const header = (
     <ScreenHeader
@@ -54,11 +65,12 @@ export function AlertsScreen() {
         <SearchField
           placeholder="Search product, SKU or city"
           value={search}
-          onSearch={setSearch}
+          onSearch={applySearch}
         />
       </View>
-      <FilterChips filter={filter} unreadCount={unreadCount} onChange={setFilter} />
+      <FilterChips filter={filter} unreadCount={unreadCount} onChange={applyFilter} />
       <AlertFeed
+        ref={feed}
         list={list}
         onRefresh={refreshAlerts}
         header={
@@ -78,7 +90,7 @@ export function AlertsScreen() {
       <FilterSheet
         isVisible={isFilterSheetVisible}
         filter={filter}
-        onChange={setFilter}
+        onChange={applyFilter}
         onClose={() => setIsFilterSheetVisible(false)}
       />
     </Screen>

@@ -1,4 +1,4 @@
-import { keepPreviousData, useMutation } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 import { getErrorMessage, invalidateTags, queryClient, useCursorList } from "@/api";
 import type { ListAlertsData } from "@/api/generated";
 import {
@@ -18,7 +18,8 @@ export function showErrorToast(error: unknown) {
 
 export function useAlertList(query: AlertQuery) {
   return useCursorList(listAlertsInfiniteOptions({ query }), {
-    placeholderData: keepPreviousData,
+    // Earlier rows stay while a new filter loads, but an earlier empty state would mislead.
+    placeholderData: (previous) => (previous?.pages[0]?.items.length ? previous : undefined),
     meta: { isCachedOffline: !query.search },
   });
 }

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session, joinedload
 
 from parakh.alerts.filters import match_alert_ids
 from parakh.alerts.models import AlertHistoryEntry, AlertStatus, CounterfeitReport
-from parakh.alerts.read_state import build_unread_condition
+from parakh.alerts.read_state import build_read_expression
 from parakh.alerts.schemas import (
     AlertDetailResponse,
     AlertHistoryEntryResponse,
@@ -44,11 +44,11 @@ def describe_alerts(
     # Names are looked up on each read, so they follow uploads and deletions of files.
     skus = {report.product_sku for report in reports if report.product_sku}
     product_names = catalog.find_product_names(session, brand_id=member.brand_id, skus=skus)
-    unread_ids = set(
+    read_ids = set(
         session.scalars(
             select(CounterfeitReport.id)
             .where(match_alert_ids(report.id for report in reports))
-            .where(build_unread_condition(session, member=member))
+            .where(build_read_expression(member))
         )
     )
     return [
@@ -57,7 +57,7 @@ def describe_alerts(
             product_name=product_names.get(report.product_sku or ""),
             photo_url=report.photo_sha256 and f"/alerts/{report.id}/photo",
             thumbnail_url=report.photo_sha256 and f"/alerts/{report.id}/thumbnail",
-            read=report.id not in unread_ids,
+            read=report.id in read_ids,
         )
         for report in reports
     ]

@@ -6,6 +6,7 @@ import { formatDateTime } from "@/lib/dates";
 import { joinFacts } from "@/lib/text";
 import { colors, sizes, spacing, type Tone, tones } from "@/theme";
 import { formatStatusChange, STATUS_DISPLAYS } from "../alertStatuses";
+import { preventLineBreaks } from "../alertText";
 
 type Props = { alert: AlertDetailResponse; action?: Action };
 
@@ -25,7 +26,10 @@ export function AlertHistory({ alert, action }: Props) {
           <HistoryEntry
             key={id}
             title={status ? formatStatusChange(status) : "Note added"}
-            caption={joinFacts(formatAuthor(authorEmail), formatDateTime(createdAt))}
+            caption={joinFacts(
+              formatAuthor(authorEmail),
+              preventLineBreaks(formatDateTime(createdAt)),
+            )}
             tone={status ? STATUS_DISPLAYS[status].tone : "neutral"}
             note={note}
           />

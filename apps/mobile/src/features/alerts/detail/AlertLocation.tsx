@@ -3,6 +3,7 @@ import { SectionHeader, showToast, Text } from "@/components";
 import { MiniMap } from "@/features/map/MiniMap";
 import { joinFacts } from "@/lib/text";
 import { useServices } from "@/services";
+import { preventLineBreaks } from "../alertText";
 
 const MAP_HEIGHT = 140;
 // About one metre.
@@ -25,7 +26,7 @@ export function AlertLocation({ alert: { lat, lng, city, state } }: { alert: Ale
       />
       <MiniMap points={[{ lat, lng }]} height={MAP_HEIGHT} />
       <Text variant="secondary" tone="muted">
-        {joinFacts(city, state === city ? null : state, coordinates)}
+        {joinFacts(city, state === city ? null : state, preventLineBreaks(coordinates))}
       </Text>
     </>
   );

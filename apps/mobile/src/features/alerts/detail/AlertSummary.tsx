@@ -6,7 +6,7 @@ import { joinFacts } from "@/lib/text";
 import { formatZone } from "@/lib/zones";
 import { spacing } from "@/theme";
 import { AlertStatusBadge } from "../AlertStatusBadge";
-import { formatAlertTitle } from "../alertText";
+import { formatAlertTitle, preventLineBreaks } from "../alertText";
 
 export function AlertSummary({ alert }: { alert: AlertResponse }) {
   const zone = alert.zone ? `${formatZone(alert.zone)} zone` : formatZone(null);
@@ -19,7 +19,7 @@ export function AlertSummary({ alert }: { alert: AlertResponse }) {
         <AlertStatusBadge status={alert.status} />
       </View>
       <Text variant="secondary" tone="muted">
-        {joinFacts(alert.city, zone, formatDateTime(alert.reportedAt))}
+        {joinFacts(alert.city, zone, preventLineBreaks(formatDateTime(alert.reportedAt)))}
       </Text>
       {alert.description ? (
         <Text tone="secondary" selectable style={styles.description}>

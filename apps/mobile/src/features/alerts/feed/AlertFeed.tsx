@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode, useMemo, useRef } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, type Ref, useMemo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import type { SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { type CursorList, PagedList, useIsOffline, usePullToRefresh } from "@/api";
@@ -13,7 +14,10 @@ import { THUMBNAIL_SIZE } from "../AlertThumbnail";
 import { type FeedRow, groupAlertsByDay } from "./dayGroups";
 import { SwipeableAlertRow } from "./SwipeableAlertRow";
 
+export type AlertFeedRef = FlashListRef<FeedRow>;
+
 type Props = {
+  ref?: Ref<AlertFeedRef>;
   list: CursorList<AlertResponse>;
   empty: ReactNode;
   header?: ReactElement;
@@ -22,7 +26,7 @@ type Props = {
 };
 
 /** Alerts under day headings, with swipe actions for an admin who is online. */
-export function AlertFeed({ list, empty, header, onRefresh = list.refetch }: Props) {
+export function AlertFeed({ ref, list, empty, header, onRefresh = list.refetch }: Props) {
   const pull = usePullToRefresh(onRefresh);
   const now = useNow();
   const isOffline = useIsOffline();
@@ -60,6 +64,7 @@ export function AlertFeed({ list, empty, header, onRefresh = list.refetch }: Pro
 
   return (
     <PagedList
+      ref={ref}
       list={list}
       data={rows}
       renderItem={renderRow}
