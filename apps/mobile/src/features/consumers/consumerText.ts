@@ -24,7 +24,7 @@ export function formatConsumerLocation({ city, state, zone }: ConsumerResponse):
 }
 
 export function formatConsentChange(consumer: ConsumerResponse): string {
-  if (!consumer.consentChangedAt) return "No consent is on record";
+  if (!consumer.consentChangedAt) return "Never given";
   const change = consumer.consent ? "Given" : "Withdrawn";
   const source = consumer.consentSource === "manual" ? "Recorded by an admin" : "Consumer app";
   return joinFacts(`${change} on ${formatShortDate(consumer.consentChangedAt)}`, source);

@@ -17,7 +17,7 @@ export function NotificationSwitch() {
   return (
     <SwitchRow
       title="Counterfeit alerts"
-      subtitle="By push, or by email when push can’t reach you."
+      subtitle="By push, or else by email"
       value={pendingValue ?? member.notificationsEnabled}
       onValueChange={(notificationsEnabled) => update.mutate({ body: { notificationsEnabled } })}
       isDisabled={isOffline || update.isPending}

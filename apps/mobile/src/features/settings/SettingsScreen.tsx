@@ -1,16 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useIsOffline } from "@/api";
-import {
-  Avatar,
-  Badge,
-  Button,
-  Card,
-  ConfirmDialog,
-  IconTile,
-  ListRow,
-  RowGroup,
-} from "@/components";
+import { Avatar, Button, Card, ConfirmDialog, IconTile, ListRow, RowGroup } from "@/components";
 import { NotificationPermissionPrompt } from "@/features/notifications/NotificationPermissionPrompt";
 import { useIsAdmin, useSession, useSessionQuery, useSignOut } from "@/features/session";
 import { APP_VERSION } from "./appVersion";
@@ -22,14 +13,13 @@ export function SettingsScreen() {
   const { user, member, brand } = useSession();
   const isAdmin = useIsAdmin();
   const isOffline = useIsOffline();
-  const { label, tone } = ROLE_DISPLAYS[member.role];
 
   return (
     <SettingsPage title="Settings" query={useSessionQuery()}>
       <Card label="Brand" padding="horizontal">
         <RowGroup>
           <ListRow
-            leading={<Avatar name={brand.name} />}
+            leading={<Avatar name={brand.name} size={36} />}
             title={brand.name}
             subtitle={brand.category}
             accessibilityLabel={`Edit brand profile, ${brand.name}`}
@@ -39,7 +29,7 @@ export function SettingsScreen() {
           <ListRow
             leading={<IconTile icon="people-outline" />}
             title="Team"
-            subtitle="Members, roles and invitations"
+            subtitle="Members and invitations"
             onPress={() => router.push("/settings/team")}
           />
           <ListRow
@@ -57,9 +47,10 @@ export function SettingsScreen() {
       <Card label="Account" padding="horizontal">
         <RowGroup>
           <ListRow
+            leading={<IconTile icon="person-outline" />}
             title={user.email}
-            isEmphasized={false}
-            trailing={<Badge label={label} tone={tone} />}
+            titleLines={1}
+            subtitle={ROLE_DISPLAYS[member.role].label}
           />
           <ListRow
             leading={<IconTile icon="lock-closed-outline" />}

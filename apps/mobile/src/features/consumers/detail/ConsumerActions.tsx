@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useState } from "react";
-import { getErrorMessage, invalidateTags, queryClient, useIsOffline } from "@/api";
+import { forgetQuery, getErrorMessage, invalidateTags, useIsOffline } from "@/api";
 import type { ConsumerResponse } from "@/api/generated";
 import {
   deleteConsumerMutation,
@@ -19,7 +19,7 @@ export function ConsumerActions({ consumer }: { consumer: ConsumerResponse }) {
       setIsConfirming(false);
       router.back();
       showToast({ message: "Consumer deleted" });
-      queryClient.removeQueries({ queryKey: getConsumerQueryKey({ path }) });
+      forgetQuery(getConsumerQueryKey({ path }));
       void invalidateTags("consumers", "alerts");
     },
   });

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { StyleSheet } from "react-native";
-import { getApiError, invalidateTags, QueryBanner, QueryView, usePullToRefresh } from "@/api";
+import { invalidateTags, isNotFound, QueryBanner, QueryView, usePullToRefresh } from "@/api";
 import { Screen, ScreenHeader, Skeleton, SkeletonGroup, SkeletonList } from "@/components";
 import { useIsAdmin } from "@/features/session";
 import { radii, sizes, spacing } from "@/theme";
@@ -13,7 +13,7 @@ import { LinkedReports } from "./LinkedReports";
 export function ConsumerScreen() {
   const isAdmin = useIsAdmin();
   const query = useRouteConsumer();
-  const isDeleted = getApiError(query.error)?.status === 404;
+  const isDeleted = isNotFound(query.error);
 
   return (
     <Screen

@@ -11,7 +11,6 @@ import {
   Text,
   TextField,
 } from "@/components";
-import { useSession } from "@/features/session";
 import { OCCASION_DISPLAYS } from "../consumerText";
 import {
   createEmailLink,
@@ -23,9 +22,10 @@ import { formatGreeting, formatOfferLine, formatWish } from "./greetingText";
 
 const MAX_OFFER_COUNT = 200;
 
-export function GreetingComposer({ consumer }: { consumer: ConsumerResponse }) {
+type Props = { consumer: ConsumerResponse; brandName: string };
+
+export function GreetingComposer({ consumer, brandName }: Props) {
   const { phone, email, zone, upcomingOccasions } = consumer;
-  const { brand } = useSession();
   const openContactLink = useContactLinkOpener();
   const [occasionKind, setOccasionKind] = useState(upcomingOccasions[0]?.kind);
   const [offerId, setOfferId] = useState<string | null>(null);
@@ -42,7 +42,7 @@ export function GreetingComposer({ consumer }: { consumer: ConsumerResponse }) {
   const occasion = upcomingOccasions.find(({ kind }) => kind === occasionKind);
   const offer = offers.find(({ id }) => id === offerId);
   const offerLine = offer && formatOfferLine(offer);
-  const subject = formatWish(brand.name, occasion);
+  const subject = formatWish(brandName, occasion);
   const message = editedMessages[subject] ?? formatGreeting(consumer.name, subject);
   const text = offerLine ? `${message}\n\n${offerLine}` : message;
 
@@ -113,7 +113,7 @@ export function GreetingComposer({ consumer }: { consumer: ConsumerResponse }) {
         )}
       </ButtonRow>
       <Text variant="secondary" tone="muted" align="center">
-        This opens your own app. Nothing goes out until you send it there.
+        You send it from your own app.
       </Text>
     </>
   );

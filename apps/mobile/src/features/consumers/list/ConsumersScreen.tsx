@@ -56,7 +56,7 @@ export function ConsumersScreen() {
       <EmptyState
         icon="people-outline"
         title="No consumers yet"
-        message="People appear here when they join your consumer app, or when an admin adds them."
+        message="People who join your consumer app appear here, with those an admin adds."
         action={isAdmin ? { ...addAction, label: "Add your first consumer" } : undefined}
       />
     );
@@ -115,5 +115,5 @@ export function ConsumersScreen() {
 }
 
 const styles = StyleSheet.create({
-  filters: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  filters: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
 });

@@ -27,6 +27,7 @@ export function TeamScreen() {
     const openMenu = () => setMenu({ isVisible: true, title: person.email, actions });
     return {
       title: person.email,
+      titleLines: 1,
       subtitle: joinFacts(ROLE_DISPLAYS[person.role].label, fact),
       onPress: isAdmin ? openMenu : undefined,
     };
@@ -58,7 +59,7 @@ export function TeamScreen() {
           const fact = isSelf ? "You" : `Joined ${formatShortDate(member.createdAt)}`;
           return (
             <ListRow
-              leading={<Avatar name={member.email} />}
+              leading={<Avatar name={member.email} size={36} />}
               {...getRowProps(member, fact, listMemberActions(member, isSelf))}
             />
           );

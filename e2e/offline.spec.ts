@@ -1,0 +1,55 @@
+import { disconnectApi, expect, getInstallation, openApp, test } from "./support";
+import { CONSUMER, createConsumer } from "./support/consumers";
+import { importFile, readWorkbook } from "./support/files";
+import { getButton } from "./support/locators";
+import { createOffer, OFFER } from "./support/offers";
+
+test("opened screens stay readable after an offline restart, with writes disabled", async ({
+  page,
+  admin,
+}) => {
+  const file = await importFile(admin, readWorkbook("valid-100-rows.xlsx", "Sales.xlsx"));
+  const offer = await createOffer(admin);
+  const consumer = await createConsumer(admin);
+  await admin.api.post("/api-keys", { data: { name: "Production" } });
+  const screens = [
+    { route: "/files", text: file.fileName, controls: ["Upload"] },
+    { route: "/offers", text: OFFER.title, controls: ["New offer"] },
+    { route: `/offers/${offer.id}`, text: OFFER.description, controls: ["Publish", "Edit"] },
+    { route: "/consumers", text: CONSUMER.name, controls: ["Add consumer"] },
+    { route: `/consumers/${consumer.id}`, text: CONSUMER.email, controls: ["Edit", "Delete"] },
+    { route: "/settings", text: admin.email, controls: ["Set a password", "Delete account"] },
+    { route: "/settings/team", text: admin.email, controls: ["Invite a teammate"] },
+    { route: "/settings/api-keys", text: "Production", controls: ["Create a key"] },
+  ];
+  const getVisibleText = (text: string) => page.getByText(text).filter({ visible: true });
+  await openApp(page, admin);
+  for (const { route, text } of screens) {
+    await page.goto(getInstallation().appUrl + route);
+    await expect(getVisibleText(text)).toBeVisible();
+  }
+
+  await disconnectApi(page);
+
+  for (const { route, text, controls } of screens) {
+    await test.step(route, async () => {
+      await page.goto(getInstallation().appUrl + route);
+      await expect(getVisibleText("You’re offline").last()).toBeVisible();
+      await expect(getVisibleText(text)).toBeVisible();
+      for (const name of controls) await expect(getButton(page, name)).toBeDisabled();
+    });
+  }
+});
+
+test("a form keeps its input while offline and saves on reconnection", async ({ page, admin }) => {
+  await openApp(page, admin, "/consumers/new");
+  await page.getByRole("textbox", { name: "Name" }).fill(CONSUMER.name);
+  await disconnectApi(page);
+  await getButton(page, "Save").click();
+  await expect(getButton(page, "Save")).toBeDisabled();
+
+  await page.unrouteAll();
+  await getButton(page, "Save").click({ timeout: 60_000 });
+
+  await expect(page.getByRole("heading", { name: CONSUMER.name })).toBeVisible();
+});
