@@ -17,6 +17,7 @@ def upgrade() -> None:
         BEGIN
             DELETE FROM products WHERE file_id = OLD.id;
             DELETE FROM daily_sales WHERE file_id = OLD.id;
+            DELETE FROM monthly_sales WHERE file_id = OLD.id;
             DELETE FROM monthly_product_sales WHERE file_id = OLD.id;
             RETURN NULL;
         END $$;
@@ -132,41 +133,32 @@ def _create_imported_data_tables() -> None:
         ["brand_id", "category_key", "sale_date", "file_id", "position"],
     )
     op.create_index("ix_products_sku", "products", ["brand_id", sa.text("lower(sku)"), "sale_date"])
-    op.create_table(
-        "daily_sales",
-        sa.Column("id", sa.BigInteger(), sa.Identity(), nullable=False),
-        sa.Column("file_id", sa.Uuid(), nullable=False),
-        sa.Column("brand_id", sa.Uuid(), nullable=False),
-        sa.Column("sale_date", sa.Date(), nullable=False),
-        sa.Column("category_key", sa.Text(collation="C"), nullable=False),
-        sa.Column("category", sa.Text(), nullable=False),
-        sa.Column("zone", sa.String(32), nullable=True),
-        sa.Column("sales_value", sa.Numeric(precision=28, scale=4), nullable=False),
-        sa.Column("units_sold", sa.BigInteger(), nullable=False),
-        sa.Column("row_count", sa.Integer(), nullable=False),
-        sa.PrimaryKeyConstraint("id"),
-    )
+    _create_summary_table("daily_sales", "sale_date", "category_key", "category")
     op.create_index("ix_daily_sales_brand_id_sale_date", "daily_sales", ["brand_id", "sale_date"])
-    op.create_index("ix_daily_sales_file_id", "daily_sales", ["file_id"])
+    _create_summary_table("monthly_sales", "month", "category_key", "category")
+    _create_summary_table("monthly_product_sales", "month", "sku", "name")
+
+
+def _create_summary_table(name: str, date_column: str, key_column: str, label_column: str) -> None:
     op.create_table(
-        "monthly_product_sales",
-        sa.Column("id", sa.BigInteger(), sa.Identity(), nullable=False),
+        name,
         sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.BigInteger(), sa.Identity(), nullable=False),
         sa.Column("brand_id", sa.Uuid(), nullable=False),
-        sa.Column("month", sa.Date(), nullable=False),
-        sa.Column("sku", sa.Text(collation="C"), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(date_column, sa.Date(), nullable=False),
+        sa.Column(key_column, sa.Text(collation="C"), nullable=False),
+        sa.Column(label_column, sa.Text(), nullable=False),
         sa.Column("zone", sa.String(32), nullable=True),
         sa.Column("sales_value", sa.Numeric(precision=28, scale=4), nullable=False),
         sa.Column("units_sold", sa.BigInteger(), nullable=False),
         sa.Column("row_count", sa.Integer(), nullable=False),
-        sa.PrimaryKeyConstraint("id"),
+        sa.PrimaryKeyConstraint("file_id", "id"),
     )
-    op.create_index("ix_monthly_product_sales_file_id", "monthly_product_sales", ["file_id"])
 
 
 def downgrade() -> None:
     op.drop_table("monthly_product_sales")
+    op.drop_table("monthly_sales")
     op.drop_table("daily_sales")
     op.drop_table("products")
     op.drop_table("row_errors")

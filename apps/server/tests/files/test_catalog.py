@@ -65,13 +65,14 @@ def test_another_brands_files_are_not_consulted(session, brand, other_brand):
         (date(2026, 2, 20), date(2026, 3, 5)),
     ],
 )
-def test_product_sales_cover_each_day_of_the_range_once(session, brand, start_date, end_date):
+@pytest.mark.parametrize(
+    "select_sales", [catalog.select_product_sales, catalog.select_category_sales]
+)
+def test_sales_cover_each_day_of_the_range_once(session, brand, select_sales, start_date, end_date):
     sales = [build_sale(sale_date=date(2026, 1, 1) + timedelta(days)) for days in range(120)]
     create_product_file(session, brand, sales)
     create_product_file(session, brand, sales, is_included_in_reports=False)
 
-    totals = catalog.select_product_sales(
-        brand_id=brand.id, start_date=start_date, end_date=end_date
-    )
+    totals = select_sales(brand_id=brand.id, start_date=start_date, end_date=end_date)
 
     assert session.scalar(select(func.sum(totals.c.units_sold))) == (end_date - start_date).days + 1

@@ -20,8 +20,16 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import QueryableAttribute, Session
 
-from parakh.files.models import DailySales, FileStatus, MonthlyProductSales, Product, ProductFile
-from parakh.files.summaries import PRODUCT_TOTALS
+from parakh.core.date_range import DateRange
+from parakh.files.models import (
+    DailySales,
+    FileStatus,
+    MonthlyProductSales,
+    MonthlySales,
+    Product,
+    ProductFile,
+)
+from parakh.files.summaries import DAILY_TOTALS, PRODUCT_TOTALS, Expression
 from parakh.zones.models import Zone
 
 _ONE_DAY = timedelta(days=1)
@@ -116,33 +124,69 @@ def _match_code(
 def select_product_sales(*, brand_id: UUID, start_date: date, end_date: date) -> Subquery:
     """Select partial totals of the range, both ends included, for the caller to group.
 
-    The columns are sku, name, zone, sales_value, units_sold and row_count. Whole months come from
-    the monthly summary, and the days before and after them from the product rows.
+    The columns are sku, name, zone, sales_value, units_sold and row_count.
     """
+    months, day_ranges = _split_into_months(start_date, end_date)
+    summary = MonthlyProductSales
+    return union_all(
+        _select_month_totals(summary, brand_id, months, summary.sku, summary.name),
+        *(_select_row_totals(brand_id, days) for days in day_ranges),
+    ).subquery("product_sales")
+
+
+def select_category_sales(*, brand_id: UUID, start_date: date, end_date: date) -> Subquery:
+    """Like `select_product_sales`, with category_key and category for sku and name."""
+    months, day_ranges = _split_into_months(start_date, end_date)
+    summary = MonthlySales
+    return union_all(
+        _select_month_totals(summary, brand_id, months, summary.category_key, summary.category),
+        *(_select_day_totals(brand_id, days) for days in day_ranges),
+    ).subquery("category_sales")
+
+
+def _split_into_months(start_date: date, end_date: date) -> tuple[DateRange, list[DateRange]]:
+    """Return the range's whole months, which may be none, and the days before and after them."""
     months_start = ((start_date - _ONE_DAY).replace(day=1) + timedelta(days=31)).replace(day=1)
     months_end = max(months_start, (end_date + _ONE_DAY).replace(day=1))
-    summary = MonthlyProductSales
-    whole_months = select(
-        *(summary.sku, summary.name, summary.zone),
-        *(summary.sales_value, summary.units_sold, summary.row_count),
+    day_ranges = [
+        DateRange(start_date, min(end_date, months_start - _ONE_DAY)),
+        DateRange(months_end, end_date),
+    ]
+    months = DateRange(months_start, months_end - _ONE_DAY)
+    return months, [days for days in day_ranges if days.day_count > 0]
+
+
+def _select_month_totals(
+    summary: type[MonthlySales | MonthlyProductSales],
+    brand_id: UUID,
+    months: DateRange,
+    *keys: Expression,
+) -> Select[*tuple[Any, ...]]:
+    return select(
+        *keys, summary.zone, summary.sales_value, summary.units_sold, summary.row_count
     ).where(
         summary.file_id.in_(select_included_file_ids(brand_id)),
-        summary.month >= months_start,
-        summary.month < months_end,
+        summary.month.between(months.first_day, months.last_day),
     )
-    day_ranges = [(start_date, min(end_date, months_start - _ONE_DAY)), (months_end, end_date)]
-    remaining_days = [
-        _select_row_totals(brand_id, first_day, last_day)
-        for first_day, last_day in day_ranges
-        if first_day <= last_day
-    ]
-    return union_all(whole_months, *remaining_days).subquery("product_sales")
 
 
-def _select_row_totals(brand_id: UUID, first_day: date, last_day: date) -> Select[*tuple[Any, ...]]:
+def _select_day_totals(brand_id: UUID, days: DateRange) -> Select[*tuple[Any, ...]]:
+    keys = (DailySales.category_key, DailySales.category, DailySales.zone)
+    return (
+        select(*keys, *DAILY_TOTALS)
+        .where(
+            DailySales.brand_id == brand_id,
+            DailySales.sale_date.between(days.first_day, days.last_day),
+            DailySales.file_id.in_(select_included_file_ids(brand_id)),
+        )
+        .group_by(*keys)
+    )
+
+
+def _select_row_totals(brand_id: UUID, days: DateRange) -> Select[*tuple[Any, ...]]:
     # Listing the categories lets the query use the index that has the date after the category.
     category_keys = select(DailySales.category_key).where(
-        DailySales.brand_id == brand_id, DailySales.sale_date.between(first_day, last_day)
+        DailySales.brand_id == brand_id, DailySales.sale_date.between(days.first_day, days.last_day)
     )
     keys = (Product.sku, Product.name, Product.zone)
     return (
@@ -150,7 +194,7 @@ def _select_row_totals(brand_id: UUID, first_day: date, last_day: date) -> Selec
         .where(
             Product.brand_id == brand_id,
             Product.category_key.in_(category_keys),
-            Product.sale_date.between(first_day, last_day),
+            Product.sale_date.between(days.first_day, days.last_day),
             Product.file_id.in_(select_included_file_ids(brand_id)),
         )
         .group_by(*keys)

@@ -1,5 +1,8 @@
 """Takes a file from uploaded through parsing to ready or failed, exactly once."""
 
+import gc
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import timedelta
 from uuid import UUID
 
@@ -67,7 +70,7 @@ def import_file(session: Session, *, file: ProductFile) -> None:
     reader = WorkbookReader(read_object(file.storage_path))
     failure_reason = None
     try:
-        with session.begin_nested():
+        with session.begin_nested(), _pause_garbage_collection():
             loading.load_sales(session, file=file, sales=reader.read_sales())
     except WorkbookError as error:
         failure_reason = str(error)
@@ -78,6 +81,16 @@ def import_file(session: Session, *, file: ProductFile) -> None:
     else:
         _finish_import(session, file, reader)
     service.publish_file_event(session, file)
+
+
+@contextmanager
+def _pause_garbage_collection() -> Iterator[None]:
+    """Parsing makes no reference cycles, yet triggers collections that cost a fifth of its time."""
+    gc.disable()
+    try:
+        yield
+    finally:
+        gc.enable()
 
 
 def _finish_import(session: Session, file: ProductFile, reader: WorkbookReader) -> None:

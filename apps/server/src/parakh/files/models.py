@@ -174,8 +174,8 @@ Index(
 class SalesSummary(ImportedData):
     __abstract__ = True
 
+    file_id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-2)
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True, sort_order=-2)
-    file_id: Mapped[UUID] = mapped_column(index=True, sort_order=-1)
     zone: Mapped[Zone | None]
     sales_value: Mapped[SalesValue]
     units_sold: Mapped[UnitCount]
@@ -189,6 +189,16 @@ class DailySales(SalesSummary):
     __table_args__ = (Index(None, "brand_id", "sale_date"),)
 
     sale_date: Mapped[date]
+    category_key: Mapped[Key]
+    category: Mapped[str]
+
+
+class MonthlySales(SalesSummary):
+    """`DailySales`, added up by month."""
+
+    __tablename__ = "monthly_sales"
+
+    month: Mapped[date] = mapped_column(doc="The month's first day.")
     category_key: Mapped[Key]
     category: Mapped[str]
 

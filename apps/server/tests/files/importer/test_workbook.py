@@ -148,3 +148,10 @@ def test_row_that_would_exhaust_memory_is_refused():
     content = replace_markup(VALID_XLSX, b'<row r="4">', b'<row r="4">' + b"<c/>" * 2_000_000)
 
     assert "in one row" in read_failure_reason(content)
+
+
+def test_stylesheet_that_would_exhaust_memory_is_refused():
+    styles = b"<xf/>" * 2_000_000 + b"</cellXfs>"
+    content = replace_markup(VALID_XLSX, b"</cellXfs>", styles, part="xl/styles.xml")
+
+    assert "text or styles" in read_failure_reason(content)

@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.md },
   statusRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   upload: { flex: 1 },
-  tiles: { flexDirection: "row", gap: spacing.sm },
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 });

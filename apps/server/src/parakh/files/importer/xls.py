@@ -37,20 +37,19 @@ def read_xls_sheets(content: bytes) -> Iterator[Sheet]:
 
 
 def _read_rows(book: xlrd.Book, sheet: xlrd.sheet.Sheet) -> Iterator[Row]:
-    number_formats: dict[int | None, str | None] = {
-        style.xf_index: book.format_map[style.format_key].format_str for style in book.xf_list
-    }
-    for row in sheet.get_rows():
-        yield [
-            apply_digit_mask(_get_value(cell, book), number_formats.get(cell.xf_index))
-            for cell in row
-        ]
+    for row_index in range(sheet.nrows):
+        values: list[object] = list(sheet.row_values(row_index))
+        for column_index, cell_type in enumerate(sheet.row_types(row_index)):
+            if cell_type != xlrd.XL_CELL_TEXT:
+                values[column_index] = _get_value(sheet.cell(row_index, column_index), book)
+        yield values
 
 
 def _get_value(cell: xlrd.sheet.Cell, book: xlrd.Book) -> object:
-    """Return the value as openpyxl would give it."""
-    if cell.ctype in (xlrd.XL_CELL_TEXT, xlrd.XL_CELL_NUMBER):
-        return cell.value
+    """Return the value of a cell that is not text, as the .xlsx reader would give it."""
+    if cell.ctype == xlrd.XL_CELL_NUMBER:
+        number_format = book.format_map[book.xf_list[cell.xf_index or 0].format_key].format_str
+        return apply_digit_mask(cell.value, number_format)
     if cell.ctype == xlrd.XL_CELL_DATE:
         return _convert_date(float(cell.value), book)
     if cell.ctype == xlrd.XL_CELL_BOOLEAN:

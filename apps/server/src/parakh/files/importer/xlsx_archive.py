@@ -11,8 +11,9 @@ from openpyxl.xml.constants import REL_NS, SHEET_MAIN_NS
 from parakh.files.importer.errors import OversizedWorkbookError
 
 MAX_UNCOMPRESSED_BYTES = 200 * 1024 * 1024
-# A parsed tree takes many times the bytes of its markup.
-_MAX_PARSED_PART_BYTES = 16 * 1024 * 1024
+# Parts other than worksheets stay in memory once parsed, at many times their size.
+_MAX_RETAINED_PART_BYTES = 64 * 1024 * 1024
+_MAX_RETAINED_NODE_COUNT = 2_000_000
 
 _TRANSITIONAL_NAMESPACES = {
     b"http://purl.oclc.org/ooxml/spreadsheetml/main": SHEET_MAIN_NS.encode(),
@@ -50,11 +51,15 @@ class XlsxArchive:
             markup = markup.replace(strict, transitional)
         return markup
 
-    def parse_part(self, path: str) -> Element:
+    def read_retained_part(self, path: str) -> bytes:
         markup = self.read_part(path)
-        if len(markup) > _MAX_PARSED_PART_BYTES:
-            raise OversizedWorkbookError("16 MB of styles or names")
-        return fromstring(markup)
+        node_count = markup.count(b"<") - markup.count(b"</") + markup.count(b"=")
+        if len(markup) > _MAX_RETAINED_PART_BYTES or node_count > _MAX_RETAINED_NODE_COUNT:
+            raise OversizedWorkbookError("64 MB or a million pieces of text or styles")
+        return markup
+
+    def parse_part(self, path: str) -> Element:
+        return fromstring(self.read_retained_part(path))
 
     def list_relationships(self, source_path: str) -> list[Relationship]:
         """List what the part at `source_path` refers to. An empty path means the package."""

@@ -19,9 +19,7 @@ from parakh.files.importer.xlsx_archive import XlsxArchive
 from parakh.files.importer.xlsx_worksheet import write_reduced_worksheet
 
 _MAX_SHEET_COUNT = 500
-# openpyxl keeps every shared string in memory, and an element for each.
-_MAX_SHARED_STRING_BYTES = 64 * 1024 * 1024
-_MAX_SHARED_STRING_TAG_COUNT = 4_000_000
+_MAX_CELL_STYLE_COUNT = 65_536
 
 _MAIN = f"{{{constants.SHEET_MAIN_NS}}}"
 _RELATIONSHIP_ID = f"{{{constants.REL_NS}}}id"
@@ -50,7 +48,8 @@ def write_reduced_package(content: bytes, output: IO[bytes]) -> list[str]:
         )
         reduced.writestr(constants.ARC_STYLE, tostring(stylesheet))
         if "sharedStrings" in paths and archive.has_part(paths["sharedStrings"]):
-            _write_shared_strings(archive.read_part(paths["sharedStrings"]), reduced)
+            shared_strings = archive.read_retained_part(paths["sharedStrings"])
+            reduced.writestr(constants.ARC_SHARED_STRINGS, shared_strings)
             manifest.Override.append(
                 Override(f"/{constants.ARC_SHARED_STRINGS}", constants.SHARED_STRINGS)
             )
@@ -103,17 +102,12 @@ def _has_flag(workbook: Element, tag: str, attribute: str) -> bool:
     return any(element.get(attribute) in ("1", "true") for element in workbook.iter(_MAIN + tag))
 
 
-def _write_shared_strings(markup: bytes, reduced: ZipFile) -> None:
-    if len(markup) > _MAX_SHARED_STRING_BYTES or markup.count(b"<") > _MAX_SHARED_STRING_TAG_COUNT:
-        raise OversizedWorkbookError("64 MB or a million pieces of text")
-    reduced.writestr(constants.ARC_SHARED_STRINGS, markup)
-
-
 def _reduce_stylesheet(source: Element) -> Element:
     """Keep each cell style's number format, which tells dates from numbers and pads SKUs."""
     stylesheet = fromstring(_DEFAULT_STYLESHEET)
     stylesheet.extend(source.findall(f"{_MAIN}numFmts"))
     cell_styles = SubElement(stylesheet, f"{_MAIN}cellXfs")
-    for style in source.findall(f"{_MAIN}cellXfs/{_MAIN}xf") or [Element("xf")]:
+    source_styles = source.findall(f"{_MAIN}cellXfs/{_MAIN}xf")[:_MAX_CELL_STYLE_COUNT]
+    for style in source_styles or [Element("xf")]:
         SubElement(cell_styles, f"{_MAIN}xf", numFmtId=style.get("numFmtId", "0"))
     return stylesheet
