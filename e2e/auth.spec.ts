@@ -11,10 +11,10 @@ import {
   test,
   waitForSignInLink,
 } from "./support";
+import { getButton } from "./support/locators";
 
 const PASSWORD = "neem and tulsi";
 
-const getButton = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 const getDashboardTab = (page: Page) => page.getByRole("tab", { name: "Dashboard" });
 const readStorage = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 

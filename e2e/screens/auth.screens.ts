@@ -10,9 +10,9 @@ import {
   test,
   waitForSignInLink,
 } from "../support";
+import { getButton } from "../support/locators";
 
-const pressButton = (page: Page, name: string) =>
-  page.getByRole("button", { name, exact: true }).click();
+const pressButton = (page: Page, name: string) => getButton(page, name).click();
 
 async function captureWithText(page: Page, name: string, text: string) {
   await expect(page.getByText(text)).toBeVisible();

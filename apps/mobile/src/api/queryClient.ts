@@ -1,4 +1,5 @@
 import { QueryClient, type QueryKey } from "@tanstack/react-query";
+import { DAY_MS } from "@/lib/indiaTime";
 
 declare module "@tanstack/react-query" {
   interface Register {
@@ -21,8 +22,6 @@ export type ApiTag =
   | "offers"
   | "reports"
   | "zones";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 // With networkMode "always" a request fails at once when offline, where the default would hold it
 // and send it later, after the user had been told nothing.

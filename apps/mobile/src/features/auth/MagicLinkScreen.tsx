@@ -57,7 +57,7 @@ function LinkRedemption({ token }: { token: string }) {
     return (
       <AuthPage
         title="You’re already signed in"
-        message={`Using this link signs ${signedInEmail} out and opens the account that the link was sent to.`}
+        message={`This link opens the account it was sent to, and signs out ${signedInEmail}.`}
       >
         <AuthActions>
           <Button label="Use this link" onPress={redeemLink} />

@@ -1,7 +1,7 @@
 import { DarkTheme, Stack, type Theme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { OverlayProvider } from "@/components";
-import { useSessionStage } from "@/features/session";
+import { MemberSessionProvider, type SessionStage, useSessionStage } from "@/features/session";
 import { useServices } from "@/services";
 import { colors } from "@/theme";
 import { SessionLoadingScreen } from "./SessionLoadingScreen";
@@ -20,20 +20,22 @@ const navigationTheme: Theme = {
 
 export function RootLayout() {
   const { Host: DatePickerHost } = useServices().datePicker;
+  const stage = useSessionStage();
   return (
     <ThemeProvider value={navigationTheme}>
       <StatusBar style="light" />
-      <OverlayProvider>
-        <StageStack />
-        {DatePickerHost && <DatePickerHost />}
-      </OverlayProvider>
+      <MemberSessionProvider>
+        <OverlayProvider>
+          <StageStack stage={stage} />
+          {DatePickerHost && <DatePickerHost />}
+        </OverlayProvider>
+      </MemberSessionProvider>
     </ThemeProvider>
   );
 }
 
 // When a stage ends, the router moves to the first screen whose guard holds.
-function StageStack() {
-  const stage = useSessionStage();
+function StageStack({ stage }: { stage: SessionStage }) {
   if (stage === "loading") return <SessionLoadingScreen />;
   return (
     <Stack screenOptions={{ headerShown: false, animation: "fade" }}>

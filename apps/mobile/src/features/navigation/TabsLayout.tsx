@@ -67,6 +67,12 @@ export function TabsLayout() {
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: sizes.border, paddingTop: spacing.xxs, elevation: 0 },
-  label: { ...typography.caption, fontFamily: fonts.medium, marginHorizontal: -spacing.xs },
+  // A label may use its tab's padding: "Dashboard" needs it on a 320 pt screen.
+  label: {
+    ...typography.caption,
+    fontFamily: fonts.medium,
+    marginHorizontal: -spacing.sm,
+    maxWidth: "120%",
+  },
   badge: { color: colors.page, fontFamily: fonts.semibold, fontSize: typography.caption.fontSize },
 });

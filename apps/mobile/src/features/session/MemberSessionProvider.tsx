@@ -1,4 +1,4 @@
-import { createContext, type PropsWithChildren, use } from "react";
+import { createContext, type PropsWithChildren, use, useState } from "react";
 import type { BrandResponse, MemberResponse, SessionResponse } from "@/api/generated";
 import { useSessionQuery } from "./sessionStage";
 
@@ -10,16 +10,17 @@ function isMemberSession(session: SessionResponse | undefined): session is Membe
   return Boolean(session?.member && session.brand);
 }
 
-/** Renders its children only while the user is a member of a brand. */
+/** Keeps the last session after sign-out, because a sheet unmounts later than its screen. */
 export function MemberSessionProvider({ children }: PropsWithChildren) {
   const { data: session } = useSessionQuery();
-  if (!isMemberSession(session)) return null;
-  return <MemberSessionContext value={session}>{children}</MemberSessionContext>;
+  const [memberSession, setMemberSession] = useState<MemberSession | null>(null);
+  if (isMemberSession(session) && session !== memberSession) setMemberSession(session);
+  return <MemberSessionContext value={memberSession}>{children}</MemberSessionContext>;
 }
 
 export function useSession(): MemberSession {
   const session = use(MemberSessionContext);
-  if (!session) throw new Error("useSession was called outside MemberSessionProvider");
+  if (!session) throw new Error("useSession was called before the user had a brand");
   return session;
 }
 

@@ -46,13 +46,14 @@ test("keeps a name with path separators inside the share directory", async () =>
   );
 });
 
-test("prints on A4", async () => {
+test("prints on A4 with margins", async () => {
   await fileSharing.sharePdf({ html: "<p>Sales</p>", fileName: "sales.pdf" });
 
   expect(Print.printToFileAsync).toHaveBeenCalledWith({
     html: "<p>Sales</p>",
     width: 595,
     height: 842,
+    margins: { top: 45, right: 45, bottom: 57, left: 45 },
   });
 });
 

@@ -5,6 +5,9 @@ import type { FileSharing } from "../types";
 
 const A4_POINTS = { width: 595, height: 842 };
 
+// Only iOS reads these; Android takes the same margins from the document's @page rule.
+const MARGIN_POINTS = { top: 45, right: 45, bottom: 57, left: 45 };
+
 const getShareDirectory = () => new Directory(Paths.cache, "shared");
 
 function createDestination(fileName: string): File {
@@ -23,7 +26,7 @@ export const fileSharing: FileSharing = {
     await Sharing.shareAsync(file.uri, { mimeType, dialogTitle: fileName });
   },
   async sharePdf({ html, fileName }) {
-    const { uri } = await Print.printToFileAsync({ html, ...A4_POINTS });
+    const { uri } = await Print.printToFileAsync({ html, ...A4_POINTS, margins: MARGIN_POINTS });
     const destination = createDestination(fileName);
     await new File(uri).move(destination, { overwrite: true });
     await Sharing.shareAsync(destination.uri, {
