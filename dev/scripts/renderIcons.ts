@@ -3,6 +3,7 @@ import { readFile } from "node:fs/promises";
 import path from "node:path";
 import { chromium } from "@playwright/test";
 import { accentGradient, colors } from "../../apps/mobile/src/theme/colors";
+import playwrightConfig from "../../playwright.config";
 
 const ASSETS_DIRECTORY = path.join(__dirname, "../../apps/mobile/assets");
 const GRADIENT_STYLE = `background: linear-gradient(135deg, ${accentGradient.colors.join()}); color: ${colors.onAccent}`;
@@ -23,9 +24,7 @@ const ICONS = [
 
 async function renderIcons() {
   const mark = await readFile(path.join(ASSETS_DIRECTORY, "mark.svg"), "utf8");
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? "/usr/bin/chromium",
-  });
+  const browser = await chromium.launch(playwrightConfig.use?.launchOptions);
   for (const { fileName, size, markScale, style } of ICONS) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     await page.setContent(`

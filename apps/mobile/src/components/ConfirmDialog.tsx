@@ -71,7 +71,11 @@ function DialogPanel({
   }, [isDestructive]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      pointerEvents="box-none"
+      style={[styles.container, { paddingTop: insets.top }]}
+    >
       <Animated.View role="dialog" aria-label={title} style={[styles.panel, animatedStyle]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Text role="heading" variant="heading">
@@ -118,7 +122,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     paddingHorizontal: spacing.gutter,
-    pointerEvents: "box-none",
   },
   panel: {
     flexShrink: 1,

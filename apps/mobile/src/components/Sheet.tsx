@@ -50,6 +50,7 @@ function SheetPanel({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      pointerEvents="box-none"
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
     >
@@ -88,7 +89,7 @@ function SheetPanel({
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  container: { flex: 1, justifyContent: "flex-end" },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: radii.xl,

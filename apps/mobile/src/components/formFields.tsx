@@ -1,6 +1,5 @@
 import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form";
 import { DateField, type DateFieldProps } from "./DateField";
-import { DateTimeField, type DateTimeFieldProps } from "./DateTimeField";
 import { SelectField, type SelectFieldProps } from "./SelectField";
 import { SwitchRow, type SwitchRowProps } from "./SwitchRow";
 import { TextField, type TextFieldProps } from "./TextField";
@@ -57,15 +56,6 @@ export function FormDateField<Values extends FieldValues, Output>({
 }: BoundProps<DateFieldProps, Values, Output>) {
   const binding = usePickerBinding(control, name);
   return <DateField {...props} {...binding} />;
-}
-
-export function FormDateTimeField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: BoundProps<DateTimeFieldProps, Values, Output>) {
-  const binding = usePickerBinding(control, name);
-  return <DateTimeField {...props} {...binding} />;
 }
 
 export function FormSwitchRow<Values extends FieldValues, Output>({

@@ -31,6 +31,7 @@ export * from "./Notice";
 export * from "./OfflineBanner";
 export * from "./OptionList";
 export * from "./overlay/OverlayProvider";
+export { dismissOverlays } from "./overlay/overlayStore";
 export * from "./ProgressBar";
 export * from "./RefreshIndicator";
 export * from "./RoundButton";

@@ -4,6 +4,7 @@ import { BackHandler, Platform } from "react-native";
 import {
   ActionSheet,
   ConfirmDialog,
+  dismissOverlays,
   OverlayProvider,
   SelectField,
   Sheet,
@@ -88,6 +89,14 @@ test("a dialog opens while the sheet that asked for it is still closing", () => 
 
   expect(screen.getByText(DIALOG_PROPS.title)).toBeOnTheScreen();
   expect(screen.queryByText("Menu")).toBeNull();
+});
+
+test("dismissOverlays closes an open sheet through its owner", () => {
+  renderWithOverlays(<FileMenu />);
+
+  act(dismissOverlays);
+
+  expect(screen.getByText("Screen")).toBeOnTheScreen();
 });
 
 test("an overlay disappears with the screen that owns it", () => {

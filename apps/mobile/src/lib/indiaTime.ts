@@ -6,6 +6,8 @@ dayjs.extend(utc);
 // India has no daylight saving, so a fixed offset is exact. dayjs's timezone plugin misreads
 // +05:30 under Hermes on iOS, and its `utcOffset` drifts around the device's own DST changes.
 const INDIA_OFFSET_MINUTES = 330;
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
 export const DATE_FORMAT = "YYYY-MM-DD";
 
 /** An ISO 8601 instant, epoch milliseconds, a Date, or a YYYY-MM-DD date in India. */

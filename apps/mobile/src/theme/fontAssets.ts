@@ -1,3 +1,4 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
 import { IBMPlexMono_500Medium } from "@expo-google-fonts/ibm-plex-mono/500Medium";
 import { IBMPlexSans_400Regular } from "@expo-google-fonts/ibm-plex-sans/400Regular";
 import { IBMPlexSans_500Medium } from "@expo-google-fonts/ibm-plex-sans/500Medium";
@@ -6,6 +7,7 @@ import { Syne_700Bold } from "@expo-google-fonts/syne/700Bold";
 import { fonts } from "./typography";
 
 export const fontAssets = {
+  ...Ionicons.font,
   [fonts.regular]: IBMPlexSans_400Regular,
   [fonts.medium]: IBMPlexSans_500Medium,
   [fonts.semibold]: IBMPlexSans_600SemiBold,

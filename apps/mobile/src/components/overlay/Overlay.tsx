@@ -27,6 +27,7 @@ export function Overlay({ isVisible, onClose, children }: Props) {
         <Backdrop onPress={onClose} />
         {children}
       </View>,
+      onClose,
     );
   }, [id, isVisible, onClose, children]);
 

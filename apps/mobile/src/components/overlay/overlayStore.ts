@@ -6,6 +6,7 @@ export type OverlayEntry = {
   /** Changes each time the overlay opens, so that its content starts with fresh state. */
   instanceKey: number;
   node: ReactNode;
+  onClose: () => void;
   /** False while the exit animation runs. */
   isOpen: boolean;
 };
@@ -25,13 +26,13 @@ function updateEntry(id: string, changes: Partial<OverlayEntry>): void {
 }
 
 /** Opens the overlay `id` above the others, or replaces its content if it is already open. */
-export function showOverlay(id: string, node: ReactNode): void {
+export function showOverlay(id: string, node: ReactNode, onClose: () => void): void {
   if (findEntry(id)?.isOpen) {
-    updateEntry(id, { node });
+    updateEntry(id, { node, onClose });
     return;
   }
   lastInstanceKey += 1;
-  const opened = { id, instanceKey: lastInstanceKey, node, isOpen: true };
+  const opened = { id, instanceKey: lastInstanceKey, node, onClose, isOpen: true };
   useOverlayStore.setState(({ entries }) => ({
     entries: [...entries.filter((entry) => entry.id !== id), opened],
   }));
@@ -39,6 +40,13 @@ export function showOverlay(id: string, node: ReactNode): void {
 
 export function closeOverlay(id: string): void {
   if (findEntry(id)?.isOpen) updateEntry(id, { isOpen: false });
+}
+
+/** Asks every open overlay to close, before navigation that starts outside the screen. */
+export function dismissOverlays(): void {
+  for (const { isOpen, onClose } of useOverlayStore.getState().entries) {
+    if (isOpen) onClose();
+  }
 }
 
 export function removeOverlay(id: string): void {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { AuthenticatedImage } from "@/api";
 import { Icon, Text } from "@/components";
 import { colors, fonts, radii, sizes, spacing } from "@/theme";
+import { OfferImage } from "./OfferImage";
 
 export const COVER_HEIGHT = 128;
 
@@ -21,12 +21,7 @@ export function OfferCover({ imageId, discountText }: Props) {
   }
   return (
     <View style={styles.cover}>
-      <AuthenticatedImage
-        path={`/offer-images/${imageId}`}
-        contentFit="cover"
-        accessibilityLabel=""
-        style={StyleSheet.absoluteFill}
-      />
+      <OfferImage imageId={imageId} style={StyleSheet.absoluteFill} />
       <View style={styles.pill}>
         <Text variant="secondaryStrong" numberOfLines={1} style={styles.pillText}>
           {discountText}

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { getApiError, QueryBanner, QueryView, useIsOffline, usePullToRefresh } from "@/api";
+import { isNotFound, QueryBanner, QueryView, useIsOffline, usePullToRefresh } from "@/api";
 import { Button, RoundButton, Screen, ScreenHeader } from "@/components";
 import { useIsAdmin } from "@/features/session";
 import { useNow } from "@/lib/useNow";
@@ -19,8 +19,8 @@ export function OfferDetailScreen() {
   // Refetches this offer when it starts or ends.
   useOfferSummary();
 
-  const isDeleted = getApiError(query.error)?.status === 404;
-  const managedOffer = isAdmin && !isDeleted && query.data && advanceOffer(query.data, now);
+  const managedOffer =
+    isAdmin && !isNotFound(query.error) && query.data && advanceOffer(query.data, now);
   const hasEnded = managedOffer && ["expired", "withdrawn"].includes(managedOffer.status);
   const duplicateAction = {
     label: "Duplicate",

@@ -83,6 +83,18 @@ test.each([[[]], [[buildOffer()]]])("an analyst has no New offer button (%#)", a
   expect(screen.queryByRole("button", { name: "New offer" })).toBeNull();
 });
 
+test("a filter that was never loaded works offline", async () => {
+  serveOffers([buildOffer(), buildOffer({ id: "o2", title: "Pongal week", status: "draft" })]);
+  await renderScreen(<OffersScreen />, { isOffline: true });
+  await screen.findByText("Pongal week");
+  fakeApi.disconnect();
+
+  fireEvent.press(screen.getByLabelText("Draft"));
+
+  expect(await screen.findByText("Pongal week")).toBeOnTheScreen();
+  expect(screen.queryByText("Sankranti hair care week")).toBeNull();
+});
+
 test("New offer is disabled offline", async () => {
   serveOffers([buildOffer()]);
 

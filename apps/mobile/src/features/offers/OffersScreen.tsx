@@ -19,7 +19,10 @@ export function OffersScreen() {
   const isOffline = useIsOffline();
   const now = useNow();
   const [status, setStatus] = useState<OfferStatus>();
-  const list = useCursorList(listOffersInfiniteOptions({ query: { status } }));
+  // Offline, every filter reads the copy of the whole list.
+  const list = useCursorList(
+    listOffersInfiniteOptions({ query: { status: isOffline ? undefined : status } }),
+  );
   useRefetchOnFocus(invalidateOffers);
 
   const offers = list.items

@@ -7,9 +7,10 @@ import {
   getOfferQueryKey,
   getOfferSummaryOptions,
 } from "@/api/generated/@tanstack/react-query.gen";
+import { DAY_MS } from "@/lib/indiaTime";
 
 // setTimeout fires at once when its delay overflows 32 bits, which is about 25 days.
-const MAX_TIMER_DELAY_MS = 24 * 60 * 60 * 1000;
+const MAX_TIMER_DELAY_MS = DAY_MS;
 
 export function invalidateOffers(): void {
   void invalidateTags("offers", "dashboard");

@@ -6,12 +6,9 @@ import {
   formatShortDate,
   formatTime,
 } from "@/lib/dates";
-import { countDaysBetween } from "@/lib/indiaTime";
+import { countDaysBetween, DAY_MS, MINUTE_MS } from "@/lib/indiaTime";
 import { formatCount, joinFacts } from "@/lib/text";
 import { formatZone } from "@/lib/zones";
-
-const MINUTE_MS = 60_000;
-const MINUTES_PER_DAY = 24 * 60;
 
 /** The toast after a change, by the status that the offer then has. */
 export const SAVED_MESSAGES: Record<OfferStatus, string> = {
@@ -49,6 +46,6 @@ export function describeSchedule(offer: OfferResponse, now: number): string {
 /** "4 days left", "30 h left" or "12 min left". */
 export function formatTimeRemaining(endsAt: string, now: number): string {
   const minuteCount = Math.max(Math.ceil((Date.parse(endsAt) - now) / MINUTE_MS), 1);
-  const dayCount = Math.floor(minuteCount / MINUTES_PER_DAY);
+  const dayCount = Math.floor((minuteCount * MINUTE_MS) / DAY_MS);
   return `${dayCount >= 2 ? formatCount(dayCount, "day") : formatDuration(minuteCount)} left`;
 }

@@ -1,6 +1,5 @@
 import type { OfferResponse } from "@/api/generated";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from "@/lib/indiaTime";
 
 export function getInstantInDays(dayCount: number): string {
   return new Date(Date.now() + dayCount * DAY_MS).toISOString();

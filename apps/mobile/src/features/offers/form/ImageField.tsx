@@ -1,12 +1,13 @@
 import { StyleSheet, View } from "react-native";
 import { useIsOffline } from "@/api";
 import { Button, ButtonRow, FieldFrame, ProgressBar } from "@/components";
-import { spacing } from "@/theme";
+import { radii, sizes, spacing } from "@/theme";
+import { OfferImage } from "../OfferImage";
 import type { ImageUpload } from "./useImageUpload";
 
-type Props = { hasImage: boolean; upload: ImageUpload; onRemove: () => void };
+type Props = { imageId: string | null; upload: ImageUpload; onRemove: () => void };
 
-export function ImageField({ hasImage, upload, onRemove }: Props) {
+export function ImageField({ imageId, upload, onRemove }: Props) {
   const isOffline = useIsOffline();
   return (
     <FieldFrame
@@ -23,15 +24,16 @@ export function ImageField({ hasImage, upload, onRemove }: Props) {
         </View>
       ) : (
         <ButtonRow>
+          {imageId && <OfferImage imageId={imageId} style={styles.thumbnail} />}
           <Button
             variant="outlined"
-            icon="image-outline"
-            label={hasImage ? "Change image" : "Add an image"}
+            icon={imageId ? undefined : "image-outline"}
+            label={imageId ? "Change image" : "Add an image"}
             onPress={upload.pickImage}
             isDisabled={isOffline}
             isFlexible
           />
-          {hasImage && (
+          {imageId && (
             <Button
               variant="danger"
               label="Remove"
@@ -49,4 +51,5 @@ export function ImageField({ hasImage, upload, onRemove }: Props) {
 const styles = StyleSheet.create({
   uploadRow: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
   progress: { flex: 1 },
+  thumbnail: { width: sizes.control, height: sizes.control, borderRadius: radii.md },
 });

@@ -27,7 +27,7 @@ export function OfferFields({ form, imageUpload }: Props) {
         control={control}
         name="title"
         label="Title"
-        placeholder="Diwali hair care week"
+        placeholder="For example, Diwali savings week"
         characterLimit={CHARACTER_LIMITS.title}
         returnKeyType="next"
         submitBehavior="submit"
@@ -37,7 +37,7 @@ export function OfferFields({ form, imageUpload }: Props) {
         control={control}
         name="discountText"
         label="Discount"
-        placeholder="20% off"
+        placeholder="For example, 20% off"
         characterLimit={CHARACTER_LIMITS.discountText}
         returnKeyType="next"
         submitBehavior="submit"
@@ -52,7 +52,7 @@ export function OfferFields({ form, imageUpload }: Props) {
         multiline
       />
       <ImageField
-        hasImage={values.imageId !== null}
+        imageId={values.imageId}
         upload={imageUpload}
         onRemove={() => setValue("imageId", null, { shouldDirty: true })}
       />

@@ -24,6 +24,8 @@ export function OfferForm({ title, initialValues, editedOffer }: Props) {
     form.setValue("imageId", imageId, { shouldDirty: true }),
   );
   const [valuesToPublish, setValuesToPublish] = useState<OfferFormValues | null>(null);
+  // Stays true after a save, while the screen slides away.
+  const isSaving = saveOffer.isPending || saveOffer.isSuccess;
   const isPublished = editedOffer !== undefined && editedOffer.status !== "draft";
 
   function save(values: OfferFormValues, isPublishing: boolean) {
@@ -66,14 +68,14 @@ export function OfferForm({ title, initialValues, editedOffer }: Props) {
             {...buttonProps}
             variant={isPublished ? "primary" : "outlined"}
             label={isPublished ? "Save changes" : "Save draft"}
-            isBusy={saveOffer.isPending && !valuesToPublish}
+            isBusy={isSaving && !valuesToPublish}
             onPress={form.handleSubmit((values) => save(values, false), showEndError)}
           />
           {!isPublished && (
             <Button
               {...buttonProps}
               label="Publish"
-              isDisabled={buttonProps.isDisabled || saveOffer.isPending}
+              isDisabled={buttonProps.isDisabled || isSaving}
               onPress={form.handleSubmit(requestPublishing, showEndError)}
             />
           )}
@@ -85,7 +87,7 @@ export function OfferForm({ title, initialValues, editedOffer }: Props) {
         startsAt={form.getValues("startsAt")}
         zones={form.getValues("zones")}
         isVisible={valuesToPublish !== null}
-        isBusy={saveOffer.isPending}
+        isBusy={isSaving}
         onConfirm={() => valuesToPublish && save(valuesToPublish, true)}
         onCancel={() => setValuesToPublish(null)}
       />

@@ -10,12 +10,12 @@ test("a new offer runs from this minute to the end of the day a week on, in Indi
   });
 });
 
-test("a copy of a past offer starts now and runs for as long", () => {
+test("a copy of a past offer starts now and keeps the time of day of its end", () => {
   const offer = buildOffer({ startsAt: "2026-11-01T00:00:00Z", endsAt: "2026-11-03T00:00:00Z" });
 
   expect(getDuplicateValues(offer, NOW)).toMatchObject({
     startsAt: "2027-01-09T18:40:00.000Z",
-    endsAt: "2027-01-11T18:40:00.000Z",
+    endsAt: "2027-01-12T00:00:00.000Z",
   });
 });
 

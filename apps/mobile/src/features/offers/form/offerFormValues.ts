@@ -1,12 +1,11 @@
 import { z } from "zod";
 import type { OfferResponse } from "@/api/generated";
-import { addDays, getIndiaToday, toInstant } from "@/lib/indiaTime";
+import { addDays, DAY_MS, getIndiaToday, MINUTE_MS, toInstant } from "@/lib/indiaTime";
 import { countCharacters } from "@/lib/text";
 import { ZONES } from "@/lib/zones";
 
 export const CHARACTER_LIMITS = { title: 60, description: 500, discountText: 30 } as const;
 
-const MINUTE_MS = 60_000;
 const DEFAULT_DURATION_DAYS = 7;
 
 function createTextSchema(limit: number, missingMessage: string) {
@@ -55,13 +54,13 @@ export function getOfferValues(offer: OfferResponse): OfferFormValues {
   return { title, discountText, description, imageId, startsAt, endsAt, zones };
 }
 
-/** Copies `offer`. If its start has passed, the copy starts `now` and runs for as long. */
+/** Copies `offer`. If its start has passed, the copy starts `now` and ends whole days later. */
 export function getDuplicateValues(offer: OfferResponse, now = Date.now()): OfferFormValues {
-  const shiftMs = Math.max(floorToMinute(now) - Date.parse(offer.startsAt), 0);
-  const shiftInstant = (instant: string) => new Date(Date.parse(instant) + shiftMs).toISOString();
+  const start = Math.max(floorToMinute(now), Date.parse(offer.startsAt));
+  const shiftDayCount = Math.ceil((start - Date.parse(offer.startsAt)) / DAY_MS);
   return {
     ...getOfferValues(offer),
-    startsAt: shiftInstant(offer.startsAt),
-    endsAt: shiftInstant(offer.endsAt),
+    startsAt: new Date(start).toISOString(),
+    endsAt: new Date(Date.parse(offer.endsAt) + shiftDayCount * DAY_MS).toISOString(),
   };
 }
