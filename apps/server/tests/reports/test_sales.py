@@ -30,6 +30,18 @@ def test_quarter_includes_both_end_dates_and_no_other(session, brand, admin_clie
     assert fetch_report(admin_client, SALES_Q1)["total"] == "110.00"
 
 
+def test_custom_range_adds_whole_months_and_the_days_around_them(session, brand, admin_client):
+    days = [(4, 19), (4, 20), (5, 15), (6, 10), (6, 11)]
+    sales = [
+        build_sale(sale_date=date(2026, *day), price=10**index) for index, day in enumerate(days)
+    ]
+    create_product_file(session, brand, sales)
+
+    report = fetch_report(admin_client, SALES_Q1 | {"from": "2026-04-20", "to": "2026-06-10"})
+
+    assert report["total"] == "1110.00"
+
+
 def test_total_is_the_sum_of_slices_rounded_half_up(session, brand, admin_client):
     create_product_file(session, brand, [build_sale(category=name, price="0.125") for name in "AB"])
 

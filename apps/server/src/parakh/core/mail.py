@@ -39,6 +39,7 @@ def send_email(
     context: Mapping[str, object],
     attachment: Attachment | None = None,
     reply_to: str | None = None,
+    timeout_seconds: float | None = None,
 ) -> list[str]:
     """Send `template_name`.txt and .html as one message. Return the accepted recipients."""
     settings = get_settings()
@@ -60,7 +61,9 @@ def send_email(
 
     # These messages name the exception's class alone, because its text can hold addresses.
     try:
-        refused = asyncio.run(_deliver_message(message, recipients))
+        refused = asyncio.run(
+            _deliver_message(message, recipients, timeout_seconds or SEND_TIMEOUT_SECONDS)
+        )
     except aiosmtplib.SMTPRecipientsRefused:
         raise RecipientsRefusedError("The SMTP server refused every recipient.") from None
     except (aiosmtplib.SMTPException, OSError) as error:
@@ -68,9 +71,11 @@ def send_email(
     return [recipient for recipient in recipients if recipient not in refused]
 
 
-async def _deliver_message(message: EmailMessage, recipients: Sequence[str]) -> set[str]:
+async def _deliver_message(
+    message: EmailMessage, recipients: Sequence[str], timeout_seconds: float
+) -> set[str]:
     url = get_settings().smtp_url
-    async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
+    async with asyncio.timeout(timeout_seconds):
         refused, _ = await aiosmtplib.send(
             message,
             recipients=recipients,
@@ -80,6 +85,6 @@ async def _deliver_message(message: EmailMessage, recipients: Sequence[str]) -> 
             password=url.password and unquote(url.password),
             use_tls=url.scheme == "smtps",
             start_tls=url.scheme == "smtp+starttls",
-            timeout=SEND_TIMEOUT_SECONDS,
+            timeout=timeout_seconds,
         )
     return set(refused)

@@ -8,7 +8,6 @@ from sqlalchemy.orm import Session
 from parakh.alerts.filters import build_alert_condition
 from parakh.alerts.models import CounterfeitReport
 from parakh.files import catalog
-from parakh.files.models import DailySales
 from parakh.reports import sales
 from parakh.reports.criteria import ReportCriteria
 from parakh.reports.schemas import ProductFigures
@@ -30,13 +29,11 @@ def compute_rate(report_count: int, units_sold: int) -> float | None:
 
 
 def summarize_zone_sales(session: Session, criteria: ReportCriteria) -> ZoneSales:
-    rows = session.execute(
-        select(DailySales.zone, func.sum(DailySales.units_sold), func.sum(DailySales.row_count))
-        .where(sales.build_daily_sales_condition(criteria))
-        .group_by(DailySales.zone)
-    ).all()
-    total_row_count = sum(row_count for _, _, row_count in rows)
-    located_row_count = sum(row_count for zone, _, row_count in rows if zone)
+    totals = sales.select_category_sales(criteria).columns
+    statement = select(totals.zone, func.sum(totals.units_sold), func.sum(totals.row_count))
+    rows = session.execute(statement.group_by(totals.zone)).all()
+    total_row_count = sum(int(row_count) for _, _, row_count in rows)
+    located_row_count = sum(int(row_count) for zone, _, row_count in rows if zone)
     return ZoneSales(
         units_by_zone={zone: int(units_sold) for zone, units_sold, _ in rows},
         state_coverage=located_row_count / total_row_count if total_row_count else None,

@@ -12,7 +12,7 @@ from parakh.core.errors import InvalidInputError
 from parakh.core.pagination import Page, PageRequest, fetch_page
 from parakh.files import catalog
 from parakh.files.categories import get_category_key
-from parakh.files.models import DailySales, Product
+from parakh.files.models import Product
 from parakh.files.schemas import ProductResponse
 from parakh.members.models import Member
 from parakh.reports import sales
@@ -62,8 +62,8 @@ def list_counterfeit_records(
 def count_records(session: Session, criteria: ReportCriteria) -> int:
     if criteria.type is ReportType.COUNTERFEIT:
         return sum(count_alerts_by_zone(session, criteria.alert_filter).values())
-    statement = select(func.sum(DailySales.row_count))
-    return session.scalar(statement.where(sales.build_daily_sales_condition(criteria))) or 0
+    totals = sales.select_category_sales(criteria).columns
+    return int(session.scalar(select(func.sum(totals.row_count))) or 0)
 
 
 def build_product_condition(criteria: ReportCriteria) -> ColumnElement[bool]:

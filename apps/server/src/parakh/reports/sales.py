@@ -5,7 +5,7 @@ from datetime import date
 from decimal import Decimal
 from itertools import groupby
 
-from sqlalchemy import ColumnElement, Subquery, and_, desc, func, select
+from sqlalchemy import Subquery, desc, func, select
 from sqlalchemy.orm import Session
 
 from parakh.core.clock import get_india_today
@@ -74,17 +74,17 @@ def count_ungrouped_slices(category_count: int) -> int:
 
 def list_category_totals(session: Session, criteria: ReportCriteria) -> list[CategoryTotal]:
     """List the categories, largest first, each labelled with its most frequent spelling."""
+    sales = select_category_sales(criteria).columns
     rows = session.execute(
         select(
-            DailySales.category_key,
-            DailySales.category,
-            func.sum(DailySales.sales_value).label("value"),
-            func.sum(DailySales.units_sold).label("units_sold"),
-            func.sum(DailySales.row_count).label("row_count"),
+            sales.category_key,
+            sales.category,
+            func.sum(sales.sales_value).label("value"),
+            func.sum(sales.units_sold).label("units_sold"),
+            func.sum(sales.row_count).label("row_count"),
         )
-        .where(build_daily_sales_condition(criteria))
-        .group_by(DailySales.category_key, DailySales.category)
-        .order_by(DailySales.category_key, desc("row_count"), DailySales.category)
+        .group_by(sales.category_key, sales.category)
+        .order_by(sales.category_key, desc("row_count"), sales.category)
     )
     categories = []
     for key, group in groupby(rows, key=lambda row: row.category_key):
@@ -95,7 +95,7 @@ def list_category_totals(session: Session, criteria: ReportCriteria) -> list[Cat
                 label=spellings[0].category,
                 value=round_to_paisa(sum((row.value for row in spellings), Decimal(0))),
                 units_sold=sum(int(row.units_sold) for row in spellings),
-                row_count=sum(row.row_count for row in spellings),
+                row_count=sum(int(row.row_count) for row in spellings),
             )
         )
     return sorted(categories, key=lambda category: category.value, reverse=True)
@@ -125,18 +125,11 @@ def select_product_sales(criteria: ReportCriteria) -> Subquery:
     )
 
 
-def build_daily_sales_condition(criteria: ReportCriteria) -> ColumnElement[bool]:
-    date_range = criteria.date_range
-    return and_(
-        _build_brand_condition(criteria),
-        DailySales.sale_date.between(date_range.first_day, date_range.last_day),
-    )
-
-
-def _build_brand_condition(criteria: ReportCriteria) -> ColumnElement[bool]:
-    return and_(
-        DailySales.brand_id == criteria.brand_id,
-        DailySales.file_id.in_(catalog.select_included_file_ids(criteria.brand_id)),
+def select_category_sales(criteria: ReportCriteria) -> Subquery:
+    return catalog.select_category_sales(
+        brand_id=criteria.brand_id,
+        start_date=criteria.date_range.first_day,
+        end_date=criteria.date_range.last_day,
     )
 
 
@@ -148,7 +141,8 @@ def _find_latest_sale_date(session: Session, criteria: ReportCriteria) -> date |
     return session.scalar(
         select(DailySales.sale_date)
         .where(
-            _build_brand_condition(criteria),
+            DailySales.brand_id == criteria.brand_id,
+            DailySales.file_id.in_(catalog.select_included_file_ids(criteria.brand_id)),
             DailySales.sale_date <= get_india_today(),
             DailySales.sales_value > 0,
         )

@@ -1,6 +1,7 @@
 """Sends an export as an attachment, and records whom it reached."""
 
 import logging
+import time
 from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
@@ -24,6 +25,9 @@ logger = logging.getLogger(__name__)
 
 MAX_ATTACHMENT_BYTES = 10 * 1024 * 1024
 RECENT_RECIPIENT_COUNT = 8
+# Shared by the export and the SMTP call, because the app abandons a request after 15 seconds.
+REQUEST_TIMEOUT_SECONDS = 11.0
+MIN_SMTP_TIMEOUT_SECONDS = 3.0
 EMAIL_RATE_LIMIT = RateLimit("report_email_limit", RateLimitItemPerHour(60))
 
 
@@ -36,12 +40,15 @@ class Sender:
 
 def email_report(*, sender: Sender, request: ReportEmailInput) -> ReportExport:
     """Commit the export, send it, and commit the outcome. No transaction spans the SMTP call."""
+    deadline = time.monotonic() + REQUEST_TIMEOUT_SECONDS
     EMAIL_RATE_LIMIT.check_capacity(sender.brand_id)
     with begin_session() as session:
         export = _prepare_export(session, brand_id=sender.brand_id, request=request)
         EMAIL_RATE_LIMIT.record_request(sender.brand_id)
     try:
-        accepted = _send_export(export, sender=sender, recipients=request.recipients)
+        accepted = _send_export(
+            export, sender=sender, recipients=request.recipients, deadline=deadline
+        )
     except MailError as error:
         logger.warning("Export %s was not sent: %s", export.id, error)
         _record_delivery(export, recipients=request.recipients, accepted=[])
@@ -89,7 +96,9 @@ def _require_matching_export(export: ReportExport, request: ReportEmailInput) ->
             raise InvalidInputError("export_mismatch", message, field="exportId")
 
 
-def _send_export(export: ReportExport, *, sender: Sender, recipients: Sequence[str]) -> list[str]:
+def _send_export(
+    export: ReportExport, *, sender: Sender, recipients: Sequence[str], deadline: float
+) -> list[str]:
     with service.open_export_file(export) as stream:
         attachment = Attachment(export.file_name, export.media_type, stream.read())
     date_range = export.criteria.date_range
@@ -106,6 +115,7 @@ def _send_export(export: ReportExport, *, sender: Sender, recipients: Sequence[s
         },
         attachment=attachment,
         reply_to=sender.email,
+        timeout_seconds=max(deadline - time.monotonic(), MIN_SMTP_TIMEOUT_SECONDS),
     )
 
 
