@@ -92,6 +92,17 @@ def test_link_requested_while_redis_is_down_is_sent_when_it_returns(client, inbo
     assert redeem_link(client, read_link_token(inbox)).status_code == 200
 
 
+def test_link_requested_while_smtp_is_down_is_sent_when_it_returns(client, inbox):
+    inbox.stop()
+    request_link(client)
+    run_queued_jobs()
+
+    inbox.start()
+    enqueue_unsent_sign_in_links()
+
+    assert redeem_link(client, read_link_token(inbox)).status_code == 200
+
+
 def test_sixth_link_for_an_address_is_refused(client):
     statuses = [request_link(client).status_code for _ in range(6)]
 

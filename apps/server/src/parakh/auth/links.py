@@ -5,14 +5,14 @@ from datetime import timedelta
 from uuid import UUID
 
 from limits import RateLimitItemPerMinute
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from parakh.auth.models import SignInLink, User
 from parakh.core.clock import get_current_time
 from parakh.core.config import build_public_url
-from parakh.core.credentials import generate_secret, hash_secret
+from parakh.core.credentials import hash_secret
 from parakh.core.errors import UnauthenticatedError
 from parakh.core.mail import send_email
 from parakh.core.rate_limits import RateLimit
@@ -33,22 +33,24 @@ def create_link(session: Session, *, email: str, client_ip: str) -> SignInLink:
     return link
 
 
-def send_link(session: Session, *, link_id: UUID) -> None:
-    """Email the link, unless it is already sent.
-
-    The token is generated here, so that it is never in the database or in the job queue.
-    """
-    link = session.scalar(
-        select(SignInLink)
+def claim_link(session: Session, *, link_id: UUID, token: str) -> str | None:
+    """Give an unsent link its `token`. Return its address, or None if it already has a token."""
+    return session.scalar(
+        update(SignInLink)
         .where(SignInLink.id == link_id, SignInLink.token_hash.is_(None))
-        .with_for_update(skip_locked=True)
+        .values(token_hash=hash_secret(token))
+        .returning(SignInLink.email)
     )
-    if link is None:
-        return
-    token = generate_secret()
-    link.token_hash = hash_secret(token)
+
+
+def release_link(session: Session, *, link_id: UUID) -> None:
+    """Make a claimed link unsent again."""
+    session.execute(update(SignInLink).where(SignInLink.id == link_id).values(token_hash=None))
+
+
+def send_link(*, email: str, token: str) -> None:
     send_email(
-        recipients=[link.email],
+        recipients=[email],
         subject="Your Parakh sign-in link",
         template_name="auth/templates/sign_in_link",
         context={
