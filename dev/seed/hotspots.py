@@ -12,7 +12,8 @@ from parakh.alerts.models import AlertStatus, CounterfeitReport
 from parakh.alerts.read_state import set_read_state
 from parakh.alerts.schemas import CounterfeitReportInput
 from parakh.alerts.service import update_alerts
-from parakh.core.clock import get_india_midnight, get_india_today
+from parakh.core.clock import get_current_time, get_india_midnight, get_india_today
+from parakh.hotspots.models import NotifiedReport
 from seed.alerts import DESCRIPTIONS
 from seed.catalog import PRODUCTS
 from seed.demo import Demo
@@ -84,6 +85,8 @@ def seed_hotspots(session: Session, demo: Demo) -> None:
             body = _build_body(demo, hotspot, index)
             with time_machine.travel(body.reported_at):
                 report, _ = receive_report(session, brand_id=demo.brand.id, body=body)
+            # Seeding notifies nobody, so the rising notice counts as already sent.
+            session.add(NotifiedReport(report_id=report.id, notified_at=get_current_time()))
             if age > _TRIAGE_DELAY_DAYS:
                 _triage_report(session, demo, hotspot, report)
 

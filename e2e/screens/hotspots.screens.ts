@@ -16,7 +16,8 @@ const pressButton = (page: Page, name: string | RegExp) =>
 
 async function captureWithText(page: Page, name: string, text: string) {
   const element = page.getByText(text).filter({ visible: true }).last();
-  await element.scrollIntoViewIfNeeded({ timeout: 60_000 });
+  // A refetch on socket connection can remount the element while it scrolls.
+  await expect(() => element.scrollIntoViewIfNeeded()).toPass({ timeout: 60_000 });
   await captureScreen(page, `hotspots-${name}`);
 }
 
@@ -28,7 +29,8 @@ test("from the Dashboard to a pack", async ({ page, demo }) => {
   await pressButton(page, /Delhi.*people/);
   await captureWithText(page, "detail", "Radius");
   await captureWithText(page, "detail-top-values", "Top batches");
-  await captureWithText(page, "detail-reports", "8 investigating");
+  await page.getByText("Amla Hair Oil 200 ml", { exact: true }).last().scrollIntoViewIfNeeded();
+  await captureScreen(page, "hotspots-detail-reports");
   await pressButton(page, "Set status");
   await pressButton(page, "Dismissed");
   await captureWithText(page, "status", "this one will disappear");

@@ -159,7 +159,10 @@ def test_export_fails_after_three_attempts(admin_client, report, list_stored_pac
     export_id = request_pack(admin_client, [report]).json()["id"]
 
     for minutes in (1, 2, 3):
-        with patch.object(builds, "write_pack", side_effect=MemoryError), pytest.raises(MemoryError):
+        with (
+            patch.object(builds, "write_pack", side_effect=MemoryError),
+            pytest.raises(MemoryError),
+        ):
             run_queued_jobs()
         with advance_time(minutes=minutes):
             tasks.enqueue_stalled_evidence_exports()

@@ -172,3 +172,13 @@ def test_report_with_no_place_product_or_photo_is_exported(session, brand, admin
     report = create_report(session, brand, zone=None, city=None, state=None, description="")
 
     assert "Outside India" in read_pdf_text(download_pack(admin_client, [report]))
+
+
+def test_description_longer_than_a_page_is_printed_in_full(session, brand, admin_client):
+    lines = [f"Line {number}." for number in range(150)]
+    photo = build_photo(size=(600, 1280))
+    report = create_report(session, brand, description="\n".join(lines), photo=photo)
+
+    text = read_pdf_text(download_pack(admin_client, [report]))
+
+    assert [line for line in lines if line not in text] == []

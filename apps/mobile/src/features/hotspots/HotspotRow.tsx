@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import type { HotspotResponse } from "@/api/generated";
 import { Badge, IconTile, ListRow } from "@/components";
 import type { DateRange } from "@/lib/periods";
-import { joinFacts } from "@/lib/text";
 import { formatHotspotName, formatHotspotSize } from "./hotspotText";
 
 type Props = { hotspot: HotspotResponse; range: DateRange };
@@ -11,7 +10,7 @@ export function HotspotRow({ hotspot, range }: Props) {
   return (
     <ListRow
       title={formatHotspotName(hotspot)}
-      subtitle={joinFacts(formatHotspotSize(hotspot), hotspot.topProduct)}
+      subtitle={[formatHotspotSize(hotspot), hotspot.topProduct].filter(Boolean).join("\n")}
       leading={<IconTile icon="flame-outline" tone={hotspot.isIncreasing ? "danger" : "warning"} />}
       trailing={hotspot.isIncreasing && <Badge label="Rising" tone="danger" />}
       onPress={() =>

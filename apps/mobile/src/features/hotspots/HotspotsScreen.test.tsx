@@ -13,5 +13,5 @@ test("a longer period lists its own hotspots", async () => {
 
   fireEvent.press(screen.getByRole("tab", { name: "90 days" }));
 
-  expect(await screen.findByText("14 reports from 12 people · Amla Hair Oil")).toBeOnTheScreen();
+  expect(await screen.findByText("14 reports from 12 people Amla Hair Oil")).toBeOnTheScreen();
 });

@@ -17,7 +17,7 @@ export function TopValuesCard({ label, counts, total, isMono }: Props) {
   return (
     <Card label={label}>
       <View style={styles.rows}>
-        {counts.map(({ value, name, reportCount }, rank) => (
+        {counts.map(({ value, name, reportCount }) => (
           <View
             key={value}
             accessible
@@ -32,7 +32,7 @@ export function TopValuesCard({ label, counts, total, isMono }: Props) {
             <ProgressBar
               progress={reportCount / total}
               label="Share of the reports"
-              color={rank === 0 ? colors.warning : colors.textMuted}
+              color={reportCount === counts[0]?.reportCount ? colors.warning : colors.textMuted}
             />
           </View>
         ))}

@@ -70,11 +70,10 @@
     {% endif %}
   </div>
   <table class="fixed">
-    <thead><tr><th>Place</th><th>Shop</th><th style="width: 36mm">Coordinates of the first</th><th>Report numbers</th></tr></thead>
+    <thead><tr><th style="width: 56mm">Shop and place</th><th style="width: 36mm">Coordinates of the first</th><th>Report numbers</th></tr></thead>
     {% for group in locations %}
       <tr>
-        <td>{{ group[0].place }}</td>
-        <td>{{ group[0].shop_name or "Not given" }}</td>
+        <td>{{ group[0].shop_name or "Shop not given" }}<br><span class="muted">{{ group[0].place }}</span></td>
         <td class="nowrap">{{ "%.5f, %.5f" | format(group[0].report.lat, group[0].report.lng) }}</td>
         <td>{{ group | map(attribute="number") | join(", ") }}</td>
       </tr>
