@@ -1,6 +1,7 @@
 """Imports under crashes and outages. Most of these tests run real worker processes."""
 
 from contextlib import contextmanager
+from functools import partial
 
 import pytest
 from sqlalchemy import func, select, text, update
@@ -73,31 +74,39 @@ def test_file_is_ready_once_after_its_worker_is_killed(stack, admin_client, sess
     assert count_products(session) == ROW_COUNT
 
 
-def test_file_uploaded_while_redis_is_down_is_ready_once(
-    stack, admin_client, session, stopped_redis
-):
-    file_id = upload_file(admin_client, WORKBOOK).json()["id"]
-    stopped_redis.start()
-    expire_requeue_delay(session)
-
+def test_file_uploaded_while_redis_is_down_is_ready_once(stack, admin_client, session, request):
     with stack.run_worker():
+        stopped_redis = request.getfixturevalue("stopped_redis")
+        file_id = upload_file(admin_client, WORKBOOK).json()["id"]
+        stopped_redis.start()
+        expire_requeue_delay(session)
+
         wait_until(lambda: get_status(admin_client, file_id) == "ready", timeout=120)
 
     assert count_products(session) == ROW_COUNT
 
 
-def test_file_that_keeps_crashing_the_worker_fails(admin_client, session, file_id, monkeypatch):
-    def crash_import(*_, **__):
-        raise SystemExit
+def test_file_that_keeps_crashing_the_worker_fails(stack, admin_client, session):
+    def requeue_and_check(condition):
+        expire_requeue_delay(session)
+        tasks.enqueue_unfinished_files()
+        return condition()
 
-    monkeypatch.setattr(tasks.imports, "import_file", crash_import)
-    for _ in range(MAX_ATTEMPT_COUNT):
-        with pytest.raises(SystemExit):
-            tasks.import_file(file_id)
+    with stack.run_worker(has_beat=False, concurrency=1) as worker:
+        for attempt_index in range(MAX_ATTEMPT_COUNT):
+            with pause_imports() as list_paused_imports:
+                if attempt_index == 0:
+                    file_id = upload_file(admin_client, WORKBOOK).json()["id"]
+                wait_until(partial(requeue_and_check, list_paused_imports), interval=0.5)
+                for pool_process in worker.list_processes()[1:]:
+                    pool_process.kill()
 
-    tasks.import_file(file_id)
+        wait_until(
+            partial(requeue_and_check, lambda: get_status(admin_client, file_id) == "failed"),
+            interval=0.5,
+        )
 
-    assert "could not read" in admin_client.get(f"/files/{file_id}").json()["failureReason"]
+    assert count_products(session) == 0
 
 
 def test_job_for_a_file_that_another_worker_holds_uses_no_attempt(stack, session, file_id):

@@ -6,7 +6,14 @@ from sqlalchemy import func, select
 
 from harness.jobs import run_queued_jobs
 from parakh.files.catalog import select_included_file_ids
-from parakh.files.models import DailySales, MonthlyProductSales, MonthlySales, Product, RowError
+from parakh.files.models import (
+    DailySales,
+    DailyZoneSales,
+    MonthlyProductSales,
+    MonthlySales,
+    Product,
+    RowError,
+)
 
 
 def upload_file(client, content, name="Sales.xlsx", **fields):
@@ -35,7 +42,7 @@ def get_reported_total(session, brand):
 
 
 def count_imported_rows(session):
-    models = (Product, DailySales, MonthlySales, MonthlyProductSales, RowError)
+    models = (Product, DailySales, DailyZoneSales, MonthlySales, MonthlyProductSales, RowError)
     return sum(session.scalar(select(func.count()).select_from(model)) for model in models)
 
 
