@@ -6,9 +6,12 @@ from alembic import op
 revision = "0006"
 down_revision = "0005"
 
+SEARCHED_COLUMNS = ["product_sku", "batch", "city", "state", "shop_name", "description"]
+
 
 def upgrade() -> None:
     _create_reports_table()
+    _create_search_indexes()
     _create_history_table()
     _create_read_state_tables()
 
@@ -56,6 +59,22 @@ def _create_reports_table() -> None:
             sa.Index(None, column, postgresql_where=sa.text(f"{column} IS NOT NULL"))
             for column in ("consumer_id", "photo_sha256", "consumer_external_id")
         ),
+    )
+
+
+def _create_search_indexes() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.create_index(
+        "ix_counterfeit_reports_search",
+        "counterfeit_reports",
+        SEARCHED_COLUMNS,
+        postgresql_using="gin",
+        postgresql_ops=dict.fromkeys(SEARCHED_COLUMNS, "gin_trgm_ops"),
+    )
+    op.create_index(
+        "ix_counterfeit_reports_sku",
+        "counterfeit_reports",
+        ["brand_id", sa.text('lower(product_sku COLLATE "C")')],
     )
 
 

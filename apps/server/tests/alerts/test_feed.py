@@ -139,6 +139,23 @@ def test_search_matches_product_name_from_files(session, brand, add_alert, list_
     assert list_ids(search="neem face") == [matching]
 
 
+def test_search_requires_every_word_in_any_field(session, brand, add_alert, list_ids):
+    create_product_file(session, brand, [build_sale(sku="FW-100", name="Neem Face Wash")])
+    add_alert(product_sku="FW-100", city="Pune")
+    add_alert(product_sku="HO-200", city="Delhi")
+    matching = add_alert(product_sku="FW-100", city="Delhi")
+
+    assert list_ids(search="delhi  neem") == [matching]
+
+
+@pytest.mark.parametrize("search", ["सील", "சோப்பு", "g"])
+def test_search_matches_indic_and_short_words(add_alert, list_ids, search):
+    add_alert(zone=Zone.NORTH)
+    matching = add_alert(zone=Zone.NORTH, description="सील टूटी है, சோப்பு 75 g")
+
+    assert list_ids(search=search) == [matching]
+
+
 def test_search_treats_wildcards_as_text(add_alert, list_ids):
     add_alert(description="Sold at 50 rupees")
     matching = add_alert(description="Sold at 50% off")

@@ -9,17 +9,7 @@ from sqlalchemy.orm import Session
 
 from parakh.alerts.models import AlertStatus, CounterfeitReport
 from parakh.core.date_range import DateRange
-from parakh.files import catalog
 from parakh.zones.models import Zone
-
-_SEARCHED_COLUMNS = (
-    CounterfeitReport.product_sku,
-    CounterfeitReport.batch,
-    CounterfeitReport.city,
-    CounterfeitReport.state,
-    CounterfeitReport.shop_name,
-    CounterfeitReport.description,
-)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -44,7 +34,6 @@ class AlertFilter:
     """The member None selects the reports outside India."""
     bounding_box: BoundingBox | None = None
     consumer_id: UUID | None = None
-    search: str | None = None
 
 
 def build_alert_condition(alert_filter: AlertFilter) -> ColumnElement[bool]:
@@ -63,8 +52,6 @@ def build_alert_condition(alert_filter: AlertFilter) -> ColumnElement[bool]:
         conditions.append(CounterfeitReport.lng.between(box.west, box.east))
     if alert_filter.consumer_id:
         conditions.append(CounterfeitReport.consumer_id == alert_filter.consumer_id)
-    if alert_filter.search:
-        conditions.append(_build_search_condition(alert_filter.brand_id, alert_filter.search))
     return and_(*conditions)
 
 
@@ -85,11 +72,3 @@ def count_alerts_by_zone(session: Session, alert_filter: AlertFilter) -> dict[Zo
         .group_by(CounterfeitReport.zone)
     )
     return dict.fromkeys([*Zone, None], 0) | dict(rows.all())
-
-
-def _build_search_condition(brand_id: UUID, search: str) -> ColumnElement[bool]:
-    named_skus = catalog.select_skus_by_name(brand_id, search)
-    return or_(
-        func.lower(CounterfeitReport.product_sku.collate("C")).in_(named_skus),
-        *(column.icontains(search, autoescape=True) for column in _SEARCHED_COLUMNS),
-    )

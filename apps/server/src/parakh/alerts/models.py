@@ -77,6 +77,25 @@ class CounterfeitReport(BrandRecord):
     )
 
 
+# The collation is that of `Product.sku`, so that both convert to lower case alike.
+SKU_KEY = func.lower(CounterfeitReport.product_sku.collate("C"))
+SEARCHED_COLUMNS = (
+    CounterfeitReport.product_sku,
+    CounterfeitReport.batch,
+    CounterfeitReport.city,
+    CounterfeitReport.state,
+    CounterfeitReport.shop_name,
+    CounterfeitReport.description,
+)
+
+Index("ix_counterfeit_reports_sku", CounterfeitReport.brand_id, SKU_KEY)
+Index(
+    "ix_counterfeit_reports_search",
+    *SEARCHED_COLUMNS,
+    postgresql_using="gin",
+    postgresql_ops={column.key: "gin_trgm_ops" for column in SEARCHED_COLUMNS},
+)
+
 # Equal for reports by the same person. An anonymous report counts as its own reporter.
 REPORTER_KEY = func.coalesce(
     cast(CounterfeitReport.consumer_id, Text),

@@ -10,7 +10,7 @@ from parakh.alerts.filters import AlertFilter, BoundingBox
 from parakh.alerts.models import AlertStatus
 from parakh.core.date_range import DateRange
 from parakh.core.errors import InvalidInputError
-from parakh.core.schemas import MAX_YEAR, MIN_YEAR, CalendarDate, SearchText
+from parakh.core.schemas import MAX_YEAR, MIN_YEAR, CalendarDate
 from parakh.members.dependencies import CurrentMember
 from parakh.zones.models import Zone
 
@@ -52,10 +52,6 @@ async def _read_alert_filter(
     ] = False,
     hide_dismissed: Annotated[bool, Query(alias="hideDismissed")] = False,
     consumer_id: Annotated[UUID | None, Query(alias="consumerId")] = None,
-    search: Annotated[
-        SearchText | None,
-        Query(description="Part of a product name, SKU, batch, city, state, shop or description."),
-    ] = None,
 ) -> AlertFilter:
     return AlertFilter(
         brand_id=member.brand_id,
@@ -65,7 +61,6 @@ async def _read_alert_filter(
         zones=[*zones, None] if outside_india else zones,
         bounding_box=bounding_box,
         consumer_id=consumer_id,
-        search=search,
     )
 
 

@@ -1,6 +1,7 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 from fastapi.responses import StreamingResponse
 from sqlalchemy.orm import Session
 
@@ -15,10 +16,12 @@ from parakh.alerts.schemas import (
     AlertUpdateInput,
     UnreadAlertCount,
 )
+from parakh.alerts.search import build_search_condition
 from parakh.core.database import DatabaseSession, get_brand_record
 from parakh.core.downloads import create_file_response, describe_file_response
 from parakh.core.errors import NotFoundError
 from parakh.core.pagination import Page, PageQuery
+from parakh.core.schemas import SearchText
 from parakh.core.storage import open_object
 from parakh.members.dependencies import CurrentMember, require_admin
 from parakh.members.models import Member
@@ -33,9 +36,16 @@ def list_alerts(
     page: PageQuery,
     session: DatabaseSession,
     unread: bool | None = None,
+    search: Annotated[
+        SearchText | None,
+        Query(description="Words of a product name, SKU, batch, city, state, shop or description."),
+    ] = None,
 ) -> Page[AlertResponse]:
     """List alerts, newest first. `status` and `zone` can be repeated."""
     statement = select_alerts(alert_filter)
+    if search:
+        is_match = build_search_condition(session, brand_id=member.brand_id, text=search)
+        statement = statement.where(is_match)
     if unread is not None:
         is_unread = read_state.build_unread_condition(session, member=member)
         statement = statement.where(is_unread if unread else ~is_unread)
