@@ -2,7 +2,8 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from parakh.zones.geodata import find_containing_state, load_state_towns
+from parakh.zones.cities import CITY_ALIASES
+from parakh.zones.geodata import find_containing_state, load_state_towns, load_towns
 from parakh.zones.locations import Location, locate_point
 from parakh.zones.models import Zone
 from parakh.zones.states import STATES, find_state
@@ -90,6 +91,22 @@ def test_recognised_city_is_kept_in_its_listed_spelling():
 
 def test_unrecognised_city_comes_from_the_coordinates():
     assert locate_point(**BENGALURU, city="Bangalore Urban").city == "Bengaluru"
+
+
+def test_former_city_name_is_recognised_on_the_outskirts():
+    assert locate_point(lat=12.97, lng=77.75, city="Bangalore").city == "Bengaluru"
+
+
+def test_every_city_alias_names_a_listed_town():
+    assert set(CITY_ALIASES.values()) <= {town.name for town in load_towns().towns}
+
+
+def test_foreign_city_at_indian_coordinates_comes_from_the_coordinates():
+    assert locate_point(**BENGALURU, city="Lahore").city == "Bengaluru"
+
+
+def test_foreign_region_name_is_omitted_inside_the_outline_of_india():
+    assert locate_point(lat=35.92, lng=74.31) == Location("Gilgit", None, None)
 
 
 def test_remote_point_takes_a_town_of_its_own_state():

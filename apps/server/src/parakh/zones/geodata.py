@@ -11,7 +11,7 @@ import numpy as np
 import shapely
 from shapely.geometry import shape
 
-from parakh.zones.states import State, find_state, normalize_name
+from parakh.zones.states import State, find_state
 
 KILOMETRES_PER_DEGREE = 111.195
 
@@ -34,7 +34,6 @@ class TownIndex:
         self.towns = towns
         self._latitudes = np.array([town.lat for town in towns])
         self._longitudes = np.array([town.lng for town in towns])
-        self._names = {normalize_name(town.name): town.name for town in towns}
 
     def find_nearest(self, *, lat: float, lng: float) -> tuple[Town, float]:
         """Return the nearest town and its equirectangular distance in kilometres."""
@@ -42,10 +41,6 @@ class TownIndex:
         squared_distances = (self._latitudes - lat) ** 2 + east_offsets**2
         index = int(squared_distances.argmin())
         return self.towns[index], math.sqrt(squared_distances[index]) * KILOMETRES_PER_DEGREE
-
-    def find_name(self, text: str | None) -> str | None:
-        """Return the listed spelling of the town that `text` names."""
-        return self._names.get(normalize_name(text)) if text else None
 
 
 @cache
