@@ -17,6 +17,7 @@ def upgrade() -> None:
         BEGIN
             DELETE FROM products WHERE file_id = OLD.id;
             DELETE FROM daily_sales WHERE file_id = OLD.id;
+            DELETE FROM daily_zone_sales WHERE file_id = OLD.id;
             DELETE FROM monthly_sales WHERE file_id = OLD.id;
             DELETE FROM monthly_product_sales WHERE file_id = OLD.id;
             RETURN NULL;
@@ -133,32 +134,44 @@ def _create_imported_data_tables() -> None:
         ["brand_id", "category_key", "sale_date", "file_id", "position"],
     )
     op.create_index("ix_products_sku", "products", ["brand_id", sa.text("lower(sku)"), "sale_date"])
-    _create_summary_table("daily_sales", "sale_date", "category_key", "category")
-    op.create_index("ix_daily_sales_brand_id_sale_date", "daily_sales", ["brand_id", "sale_date"])
-    _create_summary_table("monthly_sales", "month", "category_key", "category")
-    _create_summary_table("monthly_product_sales", "month", "sku", "name")
+    _create_summary_table("daily_sales", "sale_date", ("category_key", "category"))
+    _create_summary_table("daily_zone_sales", "sale_date", has_zone=True)
+    _create_summary_table("monthly_sales", "month", ("category_key", "category"))
+    _create_summary_table("monthly_product_sales", "month", ("sku", "name"), has_zone=True)
+    for name in ("daily_sales", "daily_zone_sales"):
+        op.create_index(f"ix_{name}_brand_id_sale_date", name, ["brand_id", "sale_date"])
 
 
-def _create_summary_table(name: str, date_column: str, key_column: str, label_column: str) -> None:
+def _create_summary_table(
+    name: str,
+    date_column: str,
+    key_and_label: tuple[str, str] | None = None,
+    *,
+    has_zone: bool = False,
+) -> None:
     op.create_table(
         name,
         sa.Column("file_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.BigInteger(), sa.Identity(), nullable=False),
         sa.Column("brand_id", sa.Uuid(), nullable=False),
         sa.Column(date_column, sa.Date(), nullable=False),
-        sa.Column(key_column, sa.Text(collation="C"), nullable=False),
-        sa.Column(label_column, sa.Text(), nullable=False),
-        sa.Column("zone", sa.String(32), nullable=True),
         sa.Column("sales_value", sa.Numeric(precision=28, scale=4), nullable=False),
         sa.Column("units_sold", sa.BigInteger(), nullable=False),
         sa.Column("row_count", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("file_id", "id"),
     )
+    if key_and_label:
+        key_column, label_column = key_and_label
+        op.add_column(name, sa.Column(key_column, sa.Text(collation="C"), nullable=False))
+        op.add_column(name, sa.Column(label_column, sa.Text(), nullable=False))
+    if has_zone:
+        op.add_column(name, sa.Column("zone", sa.String(32), nullable=True))
 
 
 def downgrade() -> None:
     op.drop_table("monthly_product_sales")
     op.drop_table("monthly_sales")
+    op.drop_table("daily_zone_sales")
     op.drop_table("daily_sales")
     op.drop_table("products")
     op.drop_table("row_errors")

@@ -121,6 +121,21 @@ def test_state_coverage_is_null_without_sales(admin_client):
     assert fetch_report(admin_client, COUNTERFEIT_Q1)["stateCoverage"] is None
 
 
+def test_sales_dates_span_the_periods_included_sales(session, brand, admin_client):
+    sales = [
+        build_sale(sale_date=date(2026, 4, 3), state="Goa"),
+        build_sale(sale_date=date(2026, 5, 9)),
+        build_sale(sale_date=date(2026, 7, 1)),
+    ]
+    create_product_file(session, brand, sales)
+    left_out_sales = [build_sale(sale_date=date(2026, 6, 1))]
+    create_product_file(session, brand, left_out_sales, is_included_in_reports=False)
+
+    report = fetch_report(admin_client, COUNTERFEIT_Q1)
+
+    assert report["salesDates"] == {"from": "2026-04-03", "to": "2026-05-09"}
+
+
 def test_product_rate_matches_skus_in_any_case(session, brand, admin_client):
     create_product_file(session, brand, [build_sale(sku="Ho-200", units_sold=20_000)])
     create_q1_alerts(session, brand, product_sku="HO-200")

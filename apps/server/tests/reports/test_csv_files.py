@@ -29,7 +29,7 @@ def test_sales_summary_lists_categories_and_the_total(session, brand, admin_clie
 
 def test_sales_records_hold_the_periods_rows_with_exact_values(session, brand, admin_client):
     sales = [
-        build_sale(price="0.1275", units_sold=3, batch="B-1", state="Kerala"),
+        build_sale(price="0.1275", units_sold=3, batch="B-1", state="Assam"),
         build_sale(sale_date=date(2026, 7, 1)),
     ]
     create_product_file(session, brand, sales)
@@ -41,8 +41,8 @@ def test_sales_records_hold_the_periods_rows_with_exact_values(session, brand, a
             "Name": "Amla Hair Oil",
             "Category": "Hair care",
             "Batch": "B-1",
-            "State": "Kerala",
-            "Zone": "South",
+            "State": "Assam",
+            "Zone": "North-East",
             "Price (INR)": "0.1275",
             "Units sold": "3",
             "Sales (INR)": "0.3825",

@@ -108,6 +108,15 @@ def test_counterfeit_pdf_has_risk_rates_and_state_coverage(session, brand, admin
     assert "50.0% of this period’s sales rows have a state" in text
 
 
+def test_counterfeit_pdf_says_when_the_sales_cover_part_of_the_period(session, brand, admin_client):
+    create_product_file(
+        session, brand, [build_sale(sale_date=date(2026, 4, day)) for day in (1, 30)]
+    )
+    create_q1_alerts(session, brand)
+
+    assert "The sales cover 1 Apr – 30 Apr 2026" in export_html(admin_client, COUNTERFEIT_Q1)
+
+
 def test_counterfeit_pdf_states_its_filter(admin_client):
     html = export_html(admin_client, COUNTERFEIT_Q1 | {"hideDismissed": True})
 

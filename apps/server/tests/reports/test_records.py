@@ -1,5 +1,7 @@
 from datetime import date
 
+import pytest
+
 from parakh.alerts.models import AlertStatus
 from parakh.zones.models import Zone
 from tests.factories.files import build_sale, create_product_file
@@ -42,6 +44,28 @@ def test_other_slice_lists_the_grouped_categories(session, brand, admin_client):
     page = fetch_records(admin_client, SALES_Q1 | {"isGrouped": True})
 
     assert {item["category"] for item in page["items"]} == {"Category 6", "Category 7"}
+
+
+@pytest.mark.parametrize("limit", [1, 2, 3])
+def test_pages_of_the_other_slice_hold_each_sale_once(session, brand, admin_client, limit):
+    ungrouped = [build_sale(category=category, price=1000) for category in "BDFHJ"]
+    grouped = [build_sale(category=category, price=1) for category in "AACEEEEGIKLM"]
+    create_product_file(session, brand, ungrouped + grouped)
+    parameters = SALES_Q1 | {"isGrouped": True, "limit": limit}
+
+    pages = [fetch_records(admin_client, parameters)]
+    while cursor := pages[-1]["nextCursor"]:
+        pages.append(fetch_records(admin_client, parameters | {"cursor": cursor}))
+
+    items = [item for page in pages for item in page["items"]]
+    assert "".join(item["category"] for item in items) == "MLKIGEEEECAA"
+    assert len({item["id"] for item in items}) == len(grouped)
+
+
+def test_other_slice_is_empty_when_no_category_is_grouped(session, brand, admin_client):
+    create_product_file(session, brand, build_category_sales(6))
+
+    assert fetch_records(admin_client, SALES_Q1 | {"isGrouped": True})["items"] == []
 
 
 def test_category_named_other_is_an_ordinary_slice(session, brand, admin_client):

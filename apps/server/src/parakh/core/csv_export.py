@@ -3,6 +3,7 @@
 import csv
 import re
 from collections.abc import Iterable, Sequence
+from functools import lru_cache
 from io import TextIOWrapper
 from typing import BinaryIO
 
@@ -30,7 +31,10 @@ def write_csv(stream: BinaryIO, *, header: Sequence[str], rows: Iterable[Sequenc
 
 
 def _escape_cells(row: Sequence[object]) -> list[object]:
-    return [
-        f"'{cell}" if isinstance(cell, str) and _CONVERTED_TEXT.match(cell) else cell
-        for cell in row
-    ]
+    return [_escape_text(cell) if isinstance(cell, str) else cell for cell in row]
+
+
+# Records repeat their names and codes, and a lookup is cheaper than a match.
+@lru_cache(maxsize=4096)
+def _escape_text(text: str) -> str:
+    return f"'{text}" if _CONVERTED_TEXT.match(text) else text

@@ -129,13 +129,13 @@ def select_product_sales(*, brand_id: UUID, start_date: date, end_date: date) ->
     months, day_ranges = _split_into_months(start_date, end_date)
     summary = MonthlyProductSales
     return union_all(
-        _select_month_totals(summary, brand_id, months, summary.sku, summary.name),
+        _select_month_totals(summary, brand_id, months, summary.sku, summary.name, summary.zone),
         *(_select_row_totals(brand_id, days) for days in day_ranges),
     ).subquery("product_sales")
 
 
 def select_category_sales(*, brand_id: UUID, start_date: date, end_date: date) -> Subquery:
-    """Like `select_product_sales`, with category_key and category for sku and name."""
+    """Like `select_product_sales`, with category_key and category for sku, name and zone."""
     months, day_ranges = _split_into_months(start_date, end_date)
     summary = MonthlySales
     return union_all(
@@ -162,16 +162,14 @@ def _select_month_totals(
     months: DateRange,
     *keys: Expression,
 ) -> Select[*tuple[Any, ...]]:
-    return select(
-        *keys, summary.zone, summary.sales_value, summary.units_sold, summary.row_count
-    ).where(
+    return select(*keys, summary.sales_value, summary.units_sold, summary.row_count).where(
         summary.file_id.in_(select_included_file_ids(brand_id)),
         summary.month.between(months.first_day, months.last_day),
     )
 
 
 def _select_day_totals(brand_id: UUID, days: DateRange) -> Select[*tuple[Any, ...]]:
-    keys = (DailySales.category_key, DailySales.category, DailySales.zone)
+    keys = (DailySales.category_key, DailySales.category)
     return (
         select(*keys, *DAILY_TOTALS)
         .where(

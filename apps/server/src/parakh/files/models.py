@@ -176,14 +176,13 @@ class SalesSummary(ImportedData):
 
     file_id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-2)
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True, sort_order=-2)
-    zone: Mapped[Zone | None]
     sales_value: Mapped[SalesValue]
     units_sold: Mapped[UnitCount]
     row_count: Mapped[int]
 
 
 class DailySales(SalesSummary):
-    """A file's totals for one day, one spelling of a category and one zone."""
+    """A file's totals for one day and one spelling of a category."""
 
     __tablename__ = "daily_sales"
     __table_args__ = (Index(None, "brand_id", "sale_date"),)
@@ -191,6 +190,16 @@ class DailySales(SalesSummary):
     sale_date: Mapped[date]
     category_key: Mapped[Key]
     category: Mapped[str]
+
+
+class DailyZoneSales(SalesSummary):
+    """A file's totals for one day and one zone."""
+
+    __tablename__ = "daily_zone_sales"
+    __table_args__ = (Index(None, "brand_id", "sale_date"),)
+
+    sale_date: Mapped[date]
+    zone: Mapped[Zone | None]
 
 
 class MonthlySales(SalesSummary):
@@ -211,3 +220,4 @@ class MonthlyProductSales(SalesSummary):
     month: Mapped[date] = mapped_column(doc="The month's first day.")
     sku: Mapped[Key]
     name: Mapped[str]
+    zone: Mapped[Zone | None]

@@ -7,7 +7,14 @@ from uuid import UUID
 from sqlalchemy import BigInteger, ColumnElement, Date, DateTime, Label, cast, func, insert, select
 from sqlalchemy.orm import QueryableAttribute, Session
 
-from parakh.files.models import DailySales, MonthlyProductSales, MonthlySales, Product, SalesSummary
+from parakh.files.models import (
+    DailySales,
+    DailyZoneSales,
+    MonthlyProductSales,
+    MonthlySales,
+    Product,
+    SalesSummary,
+)
 
 Expression = ColumnElement[Any] | QueryableAttribute[Any]
 
@@ -27,12 +34,13 @@ def write_summaries(session: Session, *, file_id: UUID) -> None:
     def write_summary(
         model: type[SalesSummary], source: type[Product | DailySales], *model_keys: Expression
     ) -> None:
-        keys = (*model_keys, source.zone, source.brand_id, source.file_id)
+        keys = (*model_keys, source.brand_id, source.file_id)
         totals = PRODUCT_TOTALS if source is Product else DAILY_TOTALS
         rows = select(*keys, *totals).where(source.file_id == file_id).group_by(*keys)
         session.execute(insert(model).from_select(rows.selected_columns.keys(), rows))
 
     write_summary(DailySales, Product, Product.sale_date, Product.category_key, Product.category)
+    write_summary(DailyZoneSales, Product, Product.sale_date, Product.zone)
     write_summary(
         MonthlySales,
         DailySales,
@@ -41,7 +49,12 @@ def write_summaries(session: Session, *, file_id: UUID) -> None:
         DailySales.category,
     )
     write_summary(
-        MonthlyProductSales, Product, _get_month(Product.sale_date), Product.sku, Product.name
+        MonthlyProductSales,
+        Product,
+        _get_month(Product.sale_date),
+        Product.sku,
+        Product.name,
+        Product.zone,
     )
 
 

@@ -8,9 +8,10 @@ from sqlalchemy.orm import Session
 from parakh.alerts.filters import build_alert_condition
 from parakh.alerts.models import CounterfeitReport
 from parakh.files import catalog
+from parakh.files.models import DailyZoneSales
 from parakh.reports import sales
 from parakh.reports.criteria import ReportCriteria
-from parakh.reports.schemas import ProductFigures
+from parakh.reports.schemas import DatedSchema, ProductFigures
 from parakh.zones.models import Zone
 
 LAKH = 100_000
@@ -22,6 +23,7 @@ MINIMUM_UNITS = 10_000
 class ZoneSales:
     units_by_zone: dict[Zone | None, int]
     state_coverage: float | None
+    dates: DatedSchema | None
 
 
 def compute_rate(report_count: int, units_sold: int) -> float | None:
@@ -29,14 +31,31 @@ def compute_rate(report_count: int, units_sold: int) -> float | None:
 
 
 def summarize_zone_sales(session: Session, criteria: ReportCriteria) -> ZoneSales:
-    totals = sales.select_category_sales(criteria).columns
-    statement = select(totals.zone, func.sum(totals.units_sold), func.sum(totals.row_count))
-    rows = session.execute(statement.group_by(totals.zone)).all()
-    total_row_count = sum(int(row_count) for _, _, row_count in rows)
-    located_row_count = sum(int(row_count) for zone, _, row_count in rows if zone)
+    date_range = criteria.date_range
+    rows = session.execute(
+        select(
+            DailyZoneSales.zone,
+            func.sum(DailyZoneSales.units_sold).label("units_sold"),
+            func.sum(DailyZoneSales.row_count).label("row_count"),
+            func.min(DailyZoneSales.sale_date).label("first_day"),
+            func.max(DailyZoneSales.sale_date).label("last_day"),
+        )
+        .where(
+            DailyZoneSales.brand_id == criteria.brand_id,
+            DailyZoneSales.sale_date.between(date_range.first_day, date_range.last_day),
+            DailyZoneSales.file_id.in_(catalog.select_included_file_ids(criteria.brand_id)),
+        )
+        .group_by(DailyZoneSales.zone)
+    ).all()
+    if not rows:
+        return ZoneSales(units_by_zone={}, state_coverage=None, dates=None)
+    located_row_count = sum(row.row_count for row in rows if row.zone)
     return ZoneSales(
-        units_by_zone={zone: int(units_sold) for zone, units_sold, _ in rows},
-        state_coverage=located_row_count / total_row_count if total_row_count else None,
+        units_by_zone={row.zone: int(row.units_sold) for row in rows},
+        state_coverage=located_row_count / sum(row.row_count for row in rows),
+        dates=DatedSchema(
+            first_day=min(row.first_day for row in rows), last_day=max(row.last_day for row in rows)
+        ),
     )
 
 

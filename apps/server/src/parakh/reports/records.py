@@ -2,14 +2,14 @@
 
 from dataclasses import replace
 
-from sqlalchemy import ColumnElement, and_, func, select
-from sqlalchemy.orm import Session
+from sqlalchemy import ARRAY, ColumnElement, Select, Text, and_, func, literal, select, true, tuple_
+from sqlalchemy.orm import Session, aliased
 
 from parakh.alerts.filters import count_alerts_by_zone, select_alerts
 from parakh.alerts.schemas import AlertResponse
 from parakh.alerts.service import fetch_alert_page
 from parakh.core.errors import InvalidInputError
-from parakh.core.pagination import Page, PageRequest, fetch_page
+from parakh.core.pagination import Page, PageRequest, SortKey, fetch_page, read_cursor
 from parakh.files import catalog
 from parakh.files.categories import get_category_key
 from parakh.files.models import Product
@@ -32,18 +32,44 @@ def list_sale_records(
     statement = select(Product).where(build_product_condition(criteria))
     if category is not None:
         statement = statement.where(Product.category_key == get_category_key(category))
+    source = Product
     if is_grouped:
-        categories = sales.list_category_totals(session, criteria)
-        ungrouped = categories[: sales.count_ungrouped_slices(len(categories))]
-        statement = statement.where(Product.category_key.not_in(item.key for item in ungrouped))
+        keys = sales.list_grouped_category_keys(session, criteria)
+        statement, source = _select_page_candidates(statement, category_keys=keys, page=page)
     return fetch_page(
         session,
         statement,
         page=page,
-        order_by=[Product.category_key, Product.sale_date, Product.file_id, Product.position],
+        order_by=_get_sort_keys(source),
         descending=True,
         create_item=ProductResponse.model_validate,
     )
+
+
+def _get_sort_keys(source: type[Product]) -> list[SortKey]:
+    return [source.category_key, source.sale_date, source.file_id, source.position]
+
+
+def _select_page_candidates(
+    statement: Select[Product], *, category_keys: list[str], page: PageRequest
+) -> tuple[Select[Product], type[Product]]:
+    """Seek one page in each category. A plain filter would scan the large categories between."""
+    order_by = _get_sort_keys(Product)
+    if page.cursor:
+        position = read_cursor(page.cursor, order_by)
+        category_keys = [key for key in category_keys if key <= position[0]]
+        statement = statement.where(tuple_(*order_by) < tuple(position))
+    # Every category but the cursor's gives at least one row.
+    next_keys = sorted(category_keys, reverse=True)[: page.limit + 2]
+    keys = func.unnest(literal(next_keys, ARRAY(Text))).table_valued("key").render_derived()
+    candidates = (
+        statement.where(Product.category_key == keys.c.key)
+        .order_by(*(key.desc() for key in order_by))
+        .limit(page.limit + 1)
+        .lateral()
+    )
+    source = aliased(Product, candidates)
+    return select(source).select_from(keys).join(source, true()), source
 
 
 def list_counterfeit_records(

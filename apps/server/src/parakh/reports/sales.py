@@ -40,7 +40,7 @@ class ProductTotal:
 def summarize_sales(session: Session, criteria: ReportCriteria) -> SalesSummary:
     categories = list_category_totals(session, criteria)
     total = _sum_values(categories)
-    ungrouped_count = count_ungrouped_slices(len(categories))
+    ungrouped_count = _count_ungrouped_slices(len(categories))
     left_out_files = catalog.list_left_out_files(session, brand_id=criteria.brand_id)
     return SalesSummary(
         first_day=criteria.date_range.first_day,
@@ -67,7 +67,13 @@ def summarize_sales(session: Session, criteria: ReportCriteria) -> SalesSummary:
     )
 
 
-def count_ungrouped_slices(category_count: int) -> int:
+def list_grouped_category_keys(session: Session, criteria: ReportCriteria) -> list[str]:
+    """List the keys of the categories that the chart draws as "Other"."""
+    categories = list_category_totals(session, criteria)
+    return [category.key for category in categories[_count_ungrouped_slices(len(categories)) :]]
+
+
+def _count_ungrouped_slices(category_count: int) -> int:
     """Return how many categories get their own slice; "Other" takes the last one if needed."""
     return category_count if category_count <= MAX_CHART_SLICE_COUNT else MAX_CHART_SLICE_COUNT - 1
 

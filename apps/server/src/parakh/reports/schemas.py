@@ -88,6 +88,9 @@ class CounterfeitSummary(Summary):
     state_coverage: Share | None = Field(
         description="The share of the period's sales rows that have a state. Null without sales."
     )
+    sales_dates: DatedSchema | None = Field(
+        description="The period's first and last day with sales. Null without sales."
+    )
     minimum_units: int
 
 

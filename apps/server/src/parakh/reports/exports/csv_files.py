@@ -3,7 +3,7 @@
 from collections.abc import Iterator, Sequence
 from typing import BinaryIO
 
-from sqlalchemy import func, select
+from sqlalchemy import case, func, select
 from sqlalchemy.orm import Session
 
 from parakh.alerts.csv_records import ALERT_CSV_HEADER, format_alert_row
@@ -15,6 +15,7 @@ from parakh.files.models import Product
 from parakh.reports.criteria import ReportCriteria, ReportType
 from parakh.reports.records import build_product_condition
 from parakh.reports.schemas import CounterfeitSummary, ReportSummary, SalesSummary
+from parakh.zones.models import Zone
 
 _BATCH_SIZE = 2000
 _SALE_COLUMNS = {
@@ -24,7 +25,7 @@ _SALE_COLUMNS = {
     "Category": Product.category,
     "Batch": Product.batch,
     "State": Product.state,
-    "Zone": Product.zone,
+    "Zone": case({zone.value: zone.label for zone in Zone}, value=Product.zone),
     "Price (INR)": func.trim_scale(Product.price),
     "Units sold": Product.units_sold,
     "Sales (INR)": func.trim_scale(Product.price * Product.units_sold),
@@ -70,7 +71,7 @@ def _generate_zone_rows(summary: CounterfeitSummary) -> Iterator[Sequence[object
 
 
 def _read_sale_rows(session: Session, criteria: ReportCriteria) -> Iterator[Sequence[object]]:
-    yield from session.execute(
+    yield from session.connection().execute(
         select(*_SALE_COLUMNS.values())
         .where(build_product_condition(criteria))
         .order_by(Product.sale_date, Product.file_id, Product.position)
