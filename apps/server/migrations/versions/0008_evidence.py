@@ -17,7 +17,6 @@ def upgrade() -> None:
         sa.Column("requester_email", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("status", sa.String(32), nullable=False),
-        sa.Column("queued_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("size_bytes", sa.BigInteger(), nullable=True),
         sa.Column("consumer_ids", sa.ARRAY(sa.Uuid()), nullable=False),

@@ -23,6 +23,10 @@ def download_pack(client, reports, **body):
     return ZipFile(BytesIO(response.raise_for_status().content))
 
 
+def list_stored_packs(stack):
+    return list(stack.storage_directory.glob("brands/*/evidence/*"))
+
+
 def read_pdf_pages(pack):
     return PdfReader(BytesIO(pack.read("evidence.pdf"))).pages
 

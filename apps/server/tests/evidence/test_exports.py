@@ -1,18 +1,19 @@
 from datetime import timedelta
-from unittest.mock import patch
 
 import pytest
 import time_machine
 from sqlalchemy import select
 
-from harness.jobs import run_queued_jobs
 from parakh.alerts.models import AlertStatus, CounterfeitReport
 from parakh.core.clock import get_current_time
-from parakh.core.database import begin_session
-from parakh.core.redis import get_redis
-from parakh.evidence import builds, tasks
-from parakh.evidence.models import EvidenceStatus
-from tests.evidence.packs import build_pack, download_pack, read_csv_text, request_pack
+from parakh.evidence import tasks
+from tests.evidence.packs import (
+    build_pack,
+    download_pack,
+    list_stored_packs,
+    read_csv_text,
+    request_pack,
+)
 from tests.factories.alerts import create_alert, load_alerts
 from tests.factories.consumers import create_consumer
 from tests.factories.evidence import create_evidence_export
@@ -27,11 +28,6 @@ from tests.factories.hotspots import (
 @pytest.fixture
 def report(session, brand):
     return create_alert(session, brand, consumer_id=create_consumer(session, brand).id)
-
-
-@pytest.fixture
-def list_stored_packs(stack):
-    return lambda: list(stack.storage_directory.glob("brands/*/evidence/*"))
 
 
 def advance_time(**interval):
@@ -105,70 +101,23 @@ def test_deleting_a_consumer_withdraws_packs_with_their_details(
     assert admin_client.get(f"{path}/file").status_code == expected_status
 
 
-def test_withdrawn_pack_is_erased_from_storage(admin_client, report, list_stored_packs):
+def test_withdrawn_pack_is_erased_from_storage(admin_client, report, stack):
     build_pack(admin_client, [report], includeReporterDetails=True)
     admin_client.delete(f"/consumers/{report.consumer_id}")
 
     tasks.delete_obsolete_evidence_exports()
 
-    assert list_stored_packs() == []
+    assert list_stored_packs(stack) == []
 
 
 @pytest.mark.parametrize(("elapsed_hours", "expected_count"), [(23, 1), (25, 0)])
-def test_pack_is_kept_for_a_day(session, brand, list_stored_packs, elapsed_hours, expected_count):
+def test_pack_is_kept_for_a_day(session, brand, stack, elapsed_hours, expected_count):
     create_evidence_export(session, brand)
 
     with advance_time(hours=elapsed_hours):
         tasks.delete_obsolete_evidence_exports()
 
-    assert len(list_stored_packs()) == expected_count
-
-
-def test_repeated_job_leaves_a_ready_pack_alone(session, brand, list_stored_packs):
-    export = create_evidence_export(session, brand)
-
-    tasks.build_evidence_export(str(export.id))
-
-    assert list_stored_packs()[0].read_bytes() == b"pack"
-
-
-def test_lost_job_is_enqueued_again(admin_client, report):
-    export_id = request_pack(admin_client, [report]).json()["id"]
-    get_redis().flushall()
-
-    with advance_time(minutes=1):
-        tasks.enqueue_stalled_evidence_exports()
-        run_queued_jobs()
-
-    assert admin_client.get(f"/evidence-exports/{export_id}").json()["status"] == "ready"
-
-
-def test_running_build_is_neither_repeated_nor_failed(session, brand):
-    export = create_evidence_export(session, brand, status=EvidenceStatus.PENDING, attempt_count=3)
-
-    with begin_session() as worker_session, advance_time(minutes=5):
-        builds.build_export(worker_session, export_id=export.id)
-        tasks.enqueue_stalled_evidence_exports()
-        tasks.build_evidence_export(str(export.id))
-
-    session.refresh(export)
-    assert (export.status, export.attempt_count) == (EvidenceStatus.READY, 3)
-
-
-def test_export_fails_after_three_attempts(admin_client, report, list_stored_packs):
-    export_id = request_pack(admin_client, [report]).json()["id"]
-
-    for minutes in (1, 2, 3):
-        with (
-            patch.object(builds, "write_pack", side_effect=MemoryError),
-            pytest.raises(MemoryError),
-        ):
-            run_queued_jobs()
-        with advance_time(minutes=minutes):
-            tasks.enqueue_stalled_evidence_exports()
-
-    assert admin_client.get(f"/evidence-exports/{export_id}").json()["status"] == "failed"
-    assert list_stored_packs() == []
+    assert len(list_stored_packs(stack)) == expected_count
 
 
 def test_selection_over_200_gives_only_its_count(session, brand, admin_client):

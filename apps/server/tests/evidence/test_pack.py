@@ -4,9 +4,11 @@ from hashlib import sha256
 from io import BytesIO, StringIO
 
 import pytest
+import time_machine
 from PIL import ExifTags, Image
 
 from parakh.alerts.photos import PhotoVariant, build_photo_path
+from parakh.core.clock import get_india_midnight, get_india_today
 from parakh.core.storage import write_object
 from parakh.evidence.archive import AlteredPhotoError
 from tests.evidence.packs import (
@@ -74,6 +76,21 @@ def test_sha256sum_detects_a_replaced_photo(admin_client, report, tmp_path):
     (tmp_path / "photos/001.jpg").write_bytes(build_photo("red"))
 
     assert "photos/001.jpg: FAILED" in run_sha256sum(tmp_path).stdout
+
+
+def test_files_are_dated_in_india_time(admin_client, report):
+    with time_machine.travel(get_india_midnight(get_india_today()), tick=False):
+        pack = download_pack(admin_client, [report])
+        today = get_india_today()
+
+    expected = (today.year, today.month, today.day, 0, 0, 0)
+    assert {entry.date_time for entry in pack.infolist()} == {expected}
+
+
+def test_pdf_names_a_city_that_is_its_own_state_once(session, brand, admin_client):
+    report = create_report(session, brand, city="Delhi", state="Delhi")
+
+    assert "Delhi, Delhi" not in read_pdf_text(download_pack(admin_client, [report]))
 
 
 def test_pdf_has_summary_locations_timeline_photo_and_history(session, brand, admin_client, report):

@@ -1,5 +1,6 @@
+from parakh.core.exports import ExportStatus
 from parakh.core.storage import write_object
-from parakh.evidence.models import EvidenceExport, EvidenceStatus
+from parakh.evidence.models import EvidenceExport
 from tests.factories.accounts import save_record
 from tests.factories.alerts import create_alert
 
@@ -10,10 +11,10 @@ def create_evidence_export(session, brand, **overrides):
         "alert_ids": [create_alert(session, brand).id],
         "include_reporter_details": False,
         "requester_email": "admin@example.com",
-        "status": EvidenceStatus.READY,
+        "status": ExportStatus.READY,
     }
     export = save_record(session, EvidenceExport(brand_id=brand.id, **values | overrides))
-    if export.status == EvidenceStatus.READY:
+    if export.status == ExportStatus.READY:
         write_object(session, export.storage_path, b"pack")
         session.commit()
     return export

@@ -1,7 +1,10 @@
+from random import Random
+
 import pytest
 from sqlalchemy import func, select
 
 from parakh.alerts.models import AlertStatus, CounterfeitReport
+from parakh.hotspots.lookup import INITIAL_MARGIN_KM
 from tests.factories.alerts import load_alerts
 from tests.factories.files import build_sale, create_product_file
 from tests.factories.hotspots import (
@@ -85,6 +88,36 @@ def test_report_away_from_every_hotspot_opens_none(session, brand, admin_client)
     create_hotspot(session, brand)
 
     assert get_hotspot(admin_client, create_report(session, brand, north_km=6)).status_code == 404
+
+
+@pytest.mark.parametrize("direction", [1, -1])
+def test_hotspot_extends_beyond_the_band_that_is_loaded_first(
+    session, brand, admin_client, direction
+):
+    # Within the first two bands, all the reports are from one person.
+    offsets_km = range(0, 5 * INITIAL_MARGIN_KM * direction, 4 * direction)
+    chain = [build_report_values(north_km=km, consumer_external_id="app-1") for km in offsets_km]
+    load_alerts(session, brand, chain)
+    report = create_report(session, brand, consumer_external_id="app-1")
+    create_reports(session, brand, north_km=offsets_km[-1])
+
+    assert get_hotspot(admin_client, report).json()["reportCount"] == len(chain) + 4
+
+
+def test_detail_agrees_with_the_list_among_scattered_reports(session, brand, admin_client):
+    random = Random(0)
+    values = (
+        build_report_values(north_km=random.uniform(-400, 400), days_ago=random.randrange(35))
+        for _ in range(2500)
+    )
+    load_alerts(session, brand, values)
+    period = build_period(7)
+
+    items = admin_client.get("/hotspots", params=period).json()["items"]
+
+    details = [admin_client.get(f"/hotspots/{item['id']}", params=period).json() for item in items]
+    assert len(items) > 10
+    assert [{key: detail[key] for key in items[0]} for detail in details] == items
 
 
 def test_reports_are_paged_newest_first(session, brand, analyst_client):

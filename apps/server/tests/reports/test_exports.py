@@ -1,14 +1,17 @@
 import pytest
 
 from harness.jobs import run_queued_jobs
+from parakh.core.exports import MAX_ATTEMPT_COUNT
 from parakh.core.redis import get_redis
 from parakh.reports import tasks
 from parakh.reports.exports import service
 from tests.factories.files import build_sale, create_product_file
 from tests.reports.helpers import (
+    COUNTERFEIT_Q1,
     RECORDS_CSV,
     SALES_Q1,
     create_export,
+    create_q1_alerts,
     download_export,
     parse_csv,
 )
@@ -16,7 +19,7 @@ from tests.reports.helpers import (
 
 @pytest.fixture
 def pending_export(session, brand, admin_client, monkeypatch):
-    monkeypatch.setattr(service, "MAX_INLINE_RECORD_COUNT", 2)
+    monkeypatch.setitem(service.MAX_INLINE_RECORD_COUNTS, "sales", 2)
     create_product_file(session, brand, [build_sale()] * 3)
     return create_export(admin_client, SALES_Q1 | RECORDS_CSV)
 
@@ -96,6 +99,13 @@ def test_large_export_has_no_file_while_pending(admin_client, pending_export):
     assert (response.status_code, response.json()["code"]) == (409, "export_not_ready")
 
 
+def test_counterfeit_records_have_their_own_inline_limit(session, brand, admin_client, monkeypatch):
+    monkeypatch.setitem(service.MAX_INLINE_RECORD_COUNTS, "counterfeit", 1)
+    create_q1_alerts(session, brand, 2)
+
+    assert create_export(admin_client, COUNTERFEIT_Q1 | RECORDS_CSV)["status"] == "pending"
+
+
 def test_worker_writes_a_large_export(admin_client, pending_export):
     run_queued_jobs()
 
@@ -125,7 +135,7 @@ def test_export_fails_after_the_attempt_limit(admin_client, pending_export, monk
         raise OSError("No space left on device")
 
     monkeypatch.setattr(service, "write_records_csv", raise_disk_full)
-    for _ in range(tasks.MAX_ATTEMPT_COUNT):
+    for _ in range(MAX_ATTEMPT_COUNT):
         with pytest.raises(OSError, match="No space"):
             tasks.build_report_export(pending_export["id"])
 

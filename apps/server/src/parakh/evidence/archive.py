@@ -3,15 +3,19 @@
 from collections.abc import Iterator
 from hashlib import sha256
 from io import BytesIO
-from typing import BinaryIO
-from zipfile import ZipFile
+from stat import S_IFREG
+from zipfile import ZipFile, ZipInfo
+
+from sqlalchemy.orm import Session
 
 from parakh.alerts.csv_records import ALERT_CSV_HEADER, format_alert_row
 from parakh.alerts.photos import PhotoVariant, build_photo_path
+from parakh.core.clock import INDIA_TIME_ZONE
 from parakh.core.csv_export import write_csv
-from parakh.core.storage import read_object
+from parakh.core.exports import ExportStatus
+from parakh.core.storage import create_object, get_object_size, read_object
 from parakh.evidence.document import render_document
-from parakh.evidence.exhibits import Exhibit
+from parakh.evidence.exhibits import Exhibit, load_exhibits
 from parakh.evidence.models import EvidenceExport
 
 
@@ -19,14 +23,25 @@ class AlteredPhotoError(Exception):
     pass
 
 
-def write_pack(stream: BinaryIO, *, export: EvidenceExport, exhibits: list[Exhibit]) -> None:
+def write_pack(session: Session, export: EvidenceExport) -> None:
+    exhibits = load_exhibits(session, export=export)
     checksum_lines = []
     # Not compressed, since the photos and the PDF already are.
-    with ZipFile(stream, "w") as archive:
+    with create_object(session, export.storage_path) as stream, ZipFile(stream, "w") as archive:
         for name, content in _generate_files(export, exhibits):
-            archive.writestr(name, content)
+            archive.writestr(_build_entry(export, name), content)
             checksum_lines.append(f"{sha256(content).hexdigest()}  {name}\n")
-        archive.writestr("SHA256SUMS", "".join(checksum_lines))
+        archive.writestr(_build_entry(export, "SHA256SUMS"), "".join(checksum_lines))
+    export.size_bytes = get_object_size(export.storage_path)
+    export.consumer_ids = list({exhibit.consumer.id for exhibit in exhibits if exhibit.consumer})
+    export.status = ExportStatus.READY
+
+
+def _build_entry(export: EvidenceExport, name: str) -> ZipInfo:
+    # A ZIP's timestamps have no time zone, and the server's own would contradict the PDF.
+    entry = ZipInfo(name, export.created_at.astimezone(INDIA_TIME_ZONE).timetuple()[:6])
+    entry.external_attr = (S_IFREG | 0o644) << 16
+    return entry
 
 
 def _generate_files(export: EvidenceExport, exhibits: list[Exhibit]) -> Iterator[tuple[str, bytes]]:

@@ -14,7 +14,7 @@ from parakh.evidence.exhibits import Exhibit
 from parakh.evidence.models import EvidenceExport
 from parakh.evidence.plot import build_plot
 from parakh.hotspots.schemas import ValueCount
-from parakh.hotspots.tally import count_top_values
+from parakh.hotspots.tally import count_top_values, normalize_value
 
 # About 200 dpi at its printed size. With display-size copies, 200 photos take 500 MiB to lay out.
 _PRINTED_PHOTO_SIZE = 480
@@ -25,7 +25,8 @@ def render_document(export: EvidenceExport, exhibits: list[Exhibit]) -> bytes:
     reports = [exhibit.report for exhibit in exhibits]
     exhibits_by_location = defaultdict(list)
     for exhibit in exhibits:
-        exhibits_by_location[exhibit.place, (exhibit.shop_name or "").casefold()].append(exhibit)
+        shop_key = normalize_value(exhibit.shop_name or "")
+        exhibits_by_location[exhibit.location_name, shop_key].append(exhibit)
 
     html = render_template(
         "evidence/templates/pack.html",

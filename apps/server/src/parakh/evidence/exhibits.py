@@ -43,8 +43,9 @@ class Exhibit:
         return self.product_name or self.report.product_sku
 
     @property
-    def place(self) -> str:
-        return ", ".join(filter(None, [self.report.city, self.report.state])) or "Outside India"
+    def location_name(self) -> str:
+        distinct_names = dict.fromkeys(filter(None, [self.report.city, self.report.state]))
+        return ", ".join(distinct_names) or "Outside India"
 
 
 def load_exhibits(session: Session, *, export: EvidenceExport) -> list[Exhibit]:

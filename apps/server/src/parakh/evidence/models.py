@@ -1,5 +1,4 @@
 from datetime import datetime, timedelta
-from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ARRAY, BigInteger, Index, Uuid
@@ -7,20 +6,15 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from parakh.brands.models import Brand
 from parakh.core.clock import to_india_date
-from parakh.core.models import BrandRecord, CreationTime
+from parakh.core.exports import ExportRecord
+from parakh.core.models import CreationTime
 from parakh.core.storage import build_storage_path
 
 MAX_REPORT_COUNT = 200
 RETENTION_INTERVAL = timedelta(hours=24)
 
 
-class EvidenceStatus(StrEnum):
-    PENDING = "pending"
-    READY = "ready"
-    FAILED = "failed"
-
-
-class EvidenceExport(BrandRecord):
+class EvidenceExport(ExportRecord):
     """A request for an evidence pack and, once the worker has built it, the stored ZIP."""
 
     __tablename__ = "evidence_exports"
@@ -30,10 +24,6 @@ class EvidenceExport(BrandRecord):
     include_reporter_details: Mapped[bool]
     requester_email: Mapped[str]
     created_at: Mapped[CreationTime]
-
-    status: Mapped[EvidenceStatus] = mapped_column(default=EvidenceStatus.PENDING)
-    queued_at: Mapped[CreationTime]
-    attempt_count: Mapped[int] = mapped_column(default=0)
 
     size_bytes: Mapped[int | None] = mapped_column(BigInteger)
     consumer_ids: Mapped[list[UUID]] = mapped_column(

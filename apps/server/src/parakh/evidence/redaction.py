@@ -7,8 +7,13 @@ PLACEHOLDER = "[removed]"
 
 _MIN_NAME_PART_LENGTH = 3
 _EMAIL = r"[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+"
-# Ten digits in any grouping, after an optional +91, 91 or 0. A 13-digit barcode does not match.
-_PHONE = r"(?<!\d)(?:\+91[ -]?|91[ -]?|0)?\(?\d(?:[ ()-]{0,2}\d){9}(?!\d)"
+_DATE = r"(?:[0-3]?\d-[01]?\d-20\d\d|20\d\d-[01]\d-[0-3]\d)(?!\d)"
+_PHONE_PREFIX = r"(?:\+|00)?91[ .-]?|0"
+# Ten digits in any grouping, unless they are a date and an hour. A 13-digit barcode does not match.
+_GROUPED_NUMBER = rf"(?!{_DATE})\(?\d(?:[ ()\u2013-]{{0,3}}\d){{9}}"
+# Only in the usual groupings of a mobile number, since prices and coordinates have dots too.
+_DOTTED_NUMBER = r"[6-9](?:\d{4}\.\d{5}|\d\d\.\d{3}\.\d{4})"
+_PHONE = rf"(?<!\d)(?:{_PHONE_PREFIX})?(?:{_GROUPED_NUMBER}|{_DOTTED_NUMBER})(?!\d)"
 # \w lacks the vowel signs of the Indic scripts.
 _LETTER = r"[\w\u0900-\u0dff]"
 

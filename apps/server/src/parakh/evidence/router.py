@@ -19,7 +19,7 @@ from parakh.evidence.schemas import (
     EvidenceSelectionResponse,
 )
 from parakh.evidence.tasks import build_evidence_export
-from parakh.hotspots.service import list_report_ids
+from parakh.hotspots.lookup import list_report_ids
 from parakh.members.dependencies import CurrentAdmin, CurrentMember
 
 ZIP_MEDIA_TYPE = "application/zip"

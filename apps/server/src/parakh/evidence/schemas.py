@@ -3,8 +3,9 @@ from uuid import UUID
 
 from pydantic import Field
 
+from parakh.core.exports import ExportStatus
 from parakh.core.schemas import RequestSchema, Schema
-from parakh.evidence.models import MAX_REPORT_COUNT, EvidenceStatus
+from parakh.evidence.models import MAX_REPORT_COUNT
 
 
 class EvidenceExportInput(RequestSchema):
@@ -16,7 +17,7 @@ class EvidenceExportInput(RequestSchema):
 
 class EvidenceExportResponse(Schema):
     id: UUID
-    status: EvidenceStatus
+    status: ExportStatus
     report_count: int
     include_reporter_details: bool
     file_name: str

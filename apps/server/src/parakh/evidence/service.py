@@ -10,13 +10,9 @@ from parakh.alerts.models import CounterfeitReport
 from parakh.consumers.models import Consumer
 from parakh.core.clock import get_current_time
 from parakh.core.errors import ConflictError, ForbiddenError, NotFoundError
+from parakh.core.exports import ExportStatus
 from parakh.core.storage import delete_objects_after_commit
-from parakh.evidence.models import (
-    MAX_REPORT_COUNT,
-    RETENTION_INTERVAL,
-    EvidenceExport,
-    EvidenceStatus,
-)
+from parakh.evidence.models import MAX_REPORT_COUNT, RETENTION_INTERVAL, EvidenceExport
 from parakh.evidence.schemas import EvidenceSelectionResponse
 from parakh.members.models import Member, Role
 
@@ -68,7 +64,7 @@ def get_downloadable_export(session: Session, *, member: Member, export_id: UUID
     if export.include_reporter_details and member.role != Role.ADMIN:
         message = "Only an admin can download a pack that has includeReporterDetails."
         raise ForbiddenError("admin_required", message)
-    if export.status != EvidenceStatus.READY:
+    if export.status != ExportStatus.READY:
         message = f"EvidenceExport {export.id} has status {export.status}."
         raise ConflictError("evidence_not_ready", message)
     return export

@@ -4,20 +4,19 @@ A check is returned only when it finds something, and when the files can support
 """
 
 from datetime import timedelta
-from math import degrees
 
 import numpy as np
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from parakh.alerts.filters import AlertFilter, build_alert_condition
 from parakh.alerts.models import REPORTER_KEY, CounterfeitReport
 from parakh.core.clock import to_india_date
 from parakh.core.date_range import DateRange, get_recent_days
 from parakh.files import catalog
 from parakh.hotspots.clustering import LINK_DISTANCE_KM
 from parakh.hotspots.detection import MIN_REPORTER_COUNT
-from parakh.hotspots.geometry import EARTH_RADIUS_KM, get_distances, to_points
+from parakh.hotspots.geometry import LatitudeBand, get_distances, to_points
+from parakh.hotspots.loading import build_candidate_condition
 from parakh.hotspots.period import RECENT_PERIOD_DAY_COUNT
 from parakh.hotspots.schemas import (
     AlertCheck,
@@ -28,8 +27,6 @@ from parakh.hotspots.schemas import (
     UnknownSkuCheck,
 )
 from parakh.zones.models import Zone
-
-_LATITUDE_MARGIN = degrees(LINK_DISTANCE_KM / EARTH_RADIUS_KM)
 
 
 def run_checks(session: Session, *, report: CounterfeitReport) -> list[AlertCheck]:
@@ -94,17 +91,14 @@ def _check_photo(session: Session, report: CounterfeitReport) -> RepeatedPhotoCh
 
 def _check_nearby_reports(session: Session, report: CounterfeitReport) -> NearbyReportsCheck | None:
     period = _get_nearby_period(report)
-    alert_filter = AlertFilter(brand_id=report.brand_id, date_range=period, hide_dismissed=True)
+    band = LatitudeBand(report.lat, LINK_DISTANCE_KM)
     rows = session.execute(
         select(
             CounterfeitReport.id,
             CounterfeitReport.lat,
             CounterfeitReport.lng,
             REPORTER_KEY.label("reporter_key"),
-        ).where(
-            build_alert_condition(alert_filter),
-            func.abs(CounterfeitReport.lat - report.lat) <= _LATITUDE_MARGIN,
-        )
+        ).where(build_candidate_condition(report.brand_id, period, band))
     ).all()
     points = to_points([row.lat for row in rows], [row.lng for row in rows])
     distances = get_distances(points, to_points(report.lat, report.lng))

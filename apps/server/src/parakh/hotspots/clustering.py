@@ -6,9 +6,7 @@ is still exact: where two anchors leave a link in doubt, the cells' other points
 """
 
 import numpy as np
-from scipy.sparse import coo_array
-from scipy.sparse.csgraph import connected_components
-from scipy.spatial import KDTree
+import scipy
 
 from parakh.hotspots.geometry import EARTH_RADIUS_KM, Indexes, Points, find_nearest, get_distances
 
@@ -46,7 +44,7 @@ def label_components(points: Points) -> Indexes:
     radii = np.zeros(len(anchors))
     np.maximum.at(radii, cell_labels, get_distances(points, anchors[cell_labels]))
 
-    tree = KDTree(anchors)
+    tree = scipy.spatial.KDTree(anchors)
     labels = _label_nodes(len(anchors), tree.query_pairs(LINK_DISTANCE_KM, output_type="ndarray"))
 
     # Cells whose anchors are not connected can still be linked by their other points.
@@ -68,8 +66,9 @@ def _label_cells(points: Points) -> Indexes:
 
 
 def _label_nodes(node_count: int, edges: Indexes) -> Indexes:
-    graph = coo_array((np.ones(len(edges)), (edges[:, 0], edges[:, 1])), (node_count, node_count))
-    _, labels = connected_components(graph, directed=False)
+    shape = (node_count, node_count)
+    graph = scipy.sparse.coo_array((np.ones(len(edges)), (edges[:, 0], edges[:, 1])), shape)
+    _, labels = scipy.sparse.csgraph.connected_components(graph, directed=False)
     return labels.astype(np.intp)
 
 

@@ -12,6 +12,7 @@ from parakh.alerts.models import AlertStatus, CounterfeitReport
 from parakh.core.date_range import DateRange
 from parakh.files import catalog
 from parakh.hotspots.detection import Hotspot
+from parakh.hotspots.lookup import find_hotspot
 from parakh.hotspots.period import PeriodHotspots
 from parakh.hotspots.rising import measure_activity
 from parakh.hotspots.schemas import (
@@ -21,7 +22,7 @@ from parakh.hotspots.schemas import (
     ProductCount,
     StatusCount,
 )
-from parakh.hotspots.service import describe_hotspots, find_hotspot
+from parakh.hotspots.service import describe_hotspots
 from parakh.hotspots.tally import count_top_values
 
 TOP_VALUE_COUNT = 5

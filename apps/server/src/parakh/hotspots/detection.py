@@ -15,7 +15,7 @@ MIN_REPORTER_COUNT = 3
 class Hotspot:
     label: int
     indexes: Indexes
-    """The positions of its reports in the detection's input, ascending."""
+    """The indexes of its reports in the detection's input, ascending."""
     reporter_count: int
 
 
@@ -49,8 +49,12 @@ class Detection:
         return next((hotspot for hotspot in self.hotspots if hotspot.label == label), None)
 
     def get_earlier_indexes(self, hotspot: Hotspot) -> Indexes:
-        """Return the positions in `earlier_points` for which `find_hotspot` gives `hotspot`."""
+        """Return the indexes in `earlier_points` for which `find_hotspot` gives `hotspot`."""
         return np.flatnonzero(self._earlier_labels == hotspot.label)
+
+    def expand_to_components(self, indexes: Indexes) -> Points:
+        """Return the points at `indexes`, and all the points that are connected to them."""
+        return self._points[np.isin(self._labels, self._labels[indexes])]
 
     @cached_property
     def _earlier_labels(self) -> Indexes:

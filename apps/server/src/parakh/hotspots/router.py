@@ -11,7 +11,7 @@ from parakh.alerts.service import fetch_alert_page
 from parakh.core.database import DatabaseSession, get_brand_record
 from parakh.core.date_range import DateRangeQuery
 from parakh.core.pagination import MAX_PAGE_SIZE, Page, PageQuery
-from parakh.hotspots import checks, detail, service
+from parakh.hotspots import checks, detail, lookup, service
 from parakh.hotspots.schemas import (
     AlertChecksResponse,
     HotspotDetailResponse,
@@ -56,7 +56,7 @@ def list_hotspot_alerts(
     page: PageQuery,
     session: DatabaseSession,
 ) -> Page[AlertResponse]:
-    report_ids = service.list_report_ids(
+    report_ids = lookup.list_report_ids(
         session, brand_id=member.brand_id, hotspot_id=hotspot_id, period=period
     )
     statement = select(CounterfeitReport).where(match_alert_ids(report_ids))

@@ -3,14 +3,13 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from parakh.alerts.models import CounterfeitReport
 from parakh.alerts.service import update_alerts
-from parakh.core.database import get_brand_record
 from parakh.core.date_range import DateRange
-from parakh.core.errors import ConflictError, NotFoundError
+from parakh.core.errors import ConflictError
 from parakh.files import catalog
 from parakh.hotspots.detection import Hotspot
 from parakh.hotspots.geometry import get_centre, get_distances, to_points
+from parakh.hotspots.lookup import list_report_ids
 from parakh.hotspots.period import PeriodHotspots
 from parakh.hotspots.rising import measure_activity
 from parakh.hotspots.schemas import HotspotPage, HotspotResponse, HotspotStatusInput
@@ -49,29 +48,6 @@ def describe_hotspots(
     for item in items:
         item.top_product = item.top_product and names.get(item.top_product, item.top_product)
     return items
-
-
-def find_hotspot(
-    session: Session, *, brand_id: UUID, hotspot_id: UUID, period: DateRange
-) -> tuple[PeriodHotspots, Hotspot]:
-    """Return the hotspot at the location of the report `hotspot_id`.
-
-    A hotspot's id changes when its earliest report is dismissed or leaves the period. Going by
-    the location keeps an open screen and a sent notification valid.
-    """
-    report = get_brand_record(session, CounterfeitReport, brand_id=brand_id, record_id=hotspot_id)
-    found = PeriodHotspots(session, brand_id=brand_id, period=period)
-    hotspot = found.detection.find_hotspot(to_points(report.lat, report.lng))
-    if hotspot is None:
-        raise NotFoundError("Hotspot", hotspot_id)
-    return found, hotspot
-
-
-def list_report_ids(
-    session: Session, *, brand_id: UUID, hotspot_id: UUID, period: DateRange
-) -> list[UUID]:
-    found, hotspot = find_hotspot(session, brand_id=brand_id, hotspot_id=hotspot_id, period=period)
-    return found.get_report_ids(hotspot)
 
 
 def set_status(

@@ -6,7 +6,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from parakh.core.csv_export import CSV_MEDIA_TYPE
 from parakh.core.date_range import DateRange
-from parakh.core.models import BrandRecord, CreationTime
+from parakh.core.exports import ExportRecord
+from parakh.core.models import CreationTime
 from parakh.core.pdf import PDF_MEDIA_TYPE
 from parakh.core.storage import build_storage_path
 from parakh.reports.criteria import ReportCriteria, ReportType
@@ -22,13 +23,7 @@ class ExportScope(StrEnum):
     RECORDS = "records"
 
 
-class ExportStatus(StrEnum):
-    PENDING = "pending"
-    READY = "ready"
-    FAILED = "failed"
-
-
-class ReportExport(BrandRecord):
+class ReportExport(ExportRecord):
     """A snapshot of a report. The stored object is the CSV, or the HTML that lays out the PDF."""
 
     __tablename__ = "report_exports"
@@ -43,8 +38,6 @@ class ReportExport(BrandRecord):
     hide_dismissed: Mapped[bool]
     format: Mapped[ExportFormat]
     export_scope: Mapped[ExportScope]
-    status: Mapped[ExportStatus] = mapped_column(default=ExportStatus.PENDING)
-    attempt_count: Mapped[int] = mapped_column(default=0)
     stored_bytes: Mapped[int] = mapped_column(BigInteger, default=0)
     sent_to: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
     unsent_to: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)

@@ -12,7 +12,7 @@
     {{ fact("SKU", report.product_sku) }}
     {{ fact("Batch", report.batch) }}
     {{ fact("Shop", exhibit.shop_name) }}
-    {{ fact("Place", exhibit.place ~ " (%.5f, %.5f)" | format(report.lat, report.lng)) }}
+    {{ fact("Place", exhibit.location_name ~ " (%.5f, %.5f)" | format(report.lat, report.lng)) }}
     {{ fact("Reporter", ["Reporter " ~ exhibit.reporter_number, consumer and consumer.name] | select | join(": ")) }}
     {{ fact("Phone", consumer and consumer.phone) }}
     {{ fact("Email", consumer and consumer.email) }}

@@ -73,7 +73,7 @@
     <thead><tr><th style="width: 56mm">Shop and place</th><th style="width: 36mm">Coordinates of the first</th><th>Report numbers</th></tr></thead>
     {% for group in locations %}
       <tr>
-        <td>{{ group[0].shop_name or "Shop not given" }}<br><span class="muted">{{ group[0].place }}</span></td>
+        <td>{{ group[0].shop_name or "Shop not given" }}<br><span class="muted">{{ group[0].location_name }}</span></td>
         <td class="nowrap">{{ "%.5f, %.5f" | format(group[0].report.lat, group[0].report.lng) }}</td>
         <td>{{ group | map(attribute="number") | join(", ") }}</td>
       </tr>
@@ -88,7 +88,7 @@
         <td class="nowrap">{{ exhibit.number }}</td>
         <td class="nowrap">{{ exhibit.report.reported_at | format_date_time }}</td>
         <td>{{ exhibit.product_label or "Not given" }}</td>
-        <td>{{ exhibit.shop_name or exhibit.place }}</td>
+        <td>{{ exhibit.shop_name or exhibit.location_name }}</td>
         <td class="nowrap">{{ exhibit.report.status | capitalize }}</td>
       </tr>
     {% endfor %}

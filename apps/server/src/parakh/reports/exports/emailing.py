@@ -14,11 +14,12 @@ from parakh.core.clock import get_current_time
 from parakh.core.database import begin_session, get_brand_record
 from parakh.core.date_range import format_date_range
 from parakh.core.errors import InvalidInputError, UpstreamError
+from parakh.core.exports import ExportStatus
 from parakh.core.mail import Attachment, MailError, RecipientsRefusedError, send_email
 from parakh.core.rate_limits import RateLimit
 from parakh.reports.exports import service
 from parakh.reports.exports.schemas import ExportInput, ReportEmailInput
-from parakh.reports.models import ExportStatus, ReportExport
+from parakh.reports.models import ReportExport
 from parakh.reports.periods import format_period
 
 logger = logging.getLogger(__name__)
@@ -82,7 +83,7 @@ def _prepare_export(session: Session, *, brand_id: UUID, request: ReportEmailInp
         export = service.create_export(session, brand_id=brand_id, request=request)
     if export.status is ExportStatus.PENDING or export.stored_bytes > MAX_ATTACHMENT_BYTES:
         message = (
-            f"An attachment is limited to {service.MAX_INLINE_RECORD_COUNT} records "
+            f"An attachment is limited to {service.MAX_INLINE_RECORD_COUNTS[export.type]} records "
             f"and {MAX_ATTACHMENT_BYTES} bytes."
         )
         raise InvalidInputError("attachment_too_large", message, field="exportScope")

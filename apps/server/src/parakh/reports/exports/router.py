@@ -8,6 +8,7 @@ from parakh.auth.dependencies import BearerToken
 from parakh.core.csv_export import CSV_MEDIA_TYPE
 from parakh.core.database import DatabaseSession, begin_session, get_brand_record
 from parakh.core.downloads import create_file_response, describe_file_response
+from parakh.core.exports import ExportStatus
 from parakh.core.jobs import enqueue_job
 from parakh.core.pagination import Page, PageQuery
 from parakh.core.pdf import PDF_MEDIA_TYPE
@@ -20,7 +21,7 @@ from parakh.reports.exports.schemas import (
     ReportEmailInput,
     ReportExportResponse,
 )
-from parakh.reports.models import ExportStatus, ReportExport
+from parakh.reports.models import ReportExport
 from parakh.reports.tasks import build_report_export
 
 router = APIRouter()

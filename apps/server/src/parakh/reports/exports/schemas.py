@@ -4,9 +4,10 @@ from uuid import UUID
 
 from pydantic import Field, field_validator, model_validator
 
+from parakh.core.exports import ExportStatus
 from parakh.core.schemas import CalendarDate, EmailAddress, RequestSchema, Schema
 from parakh.reports.criteria import ReportType
-from parakh.reports.models import ExportFormat, ExportScope, ExportStatus
+from parakh.reports.models import ExportFormat, ExportScope
 from parakh.reports.schemas import DatedSchema
 
 MAX_RECIPIENT_COUNT = 10

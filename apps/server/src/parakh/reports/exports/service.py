@@ -11,17 +11,20 @@ from parakh.core import storage
 from parakh.core.database import get_brand_record
 from parakh.core.date_range import validate_date_range
 from parakh.core.errors import ConflictError, InvalidInputError
+from parakh.core.exports import ExportStatus
 from parakh.core.pagination import Page, PageRequest, fetch_page
 from parakh.core.pdf import render_pdf
+from parakh.reports.criteria import ReportType
 from parakh.reports.exports.csv_files import write_records_csv, write_summary_csv
 from parakh.reports.exports.document import render_report_html
 from parakh.reports.exports.schemas import ExportInput, ReportExportResponse
-from parakh.reports.models import ExportFormat, ExportScope, ExportStatus, ReportExport
+from parakh.reports.models import ExportFormat, ExportScope, ReportExport
 from parakh.reports.records import count_records
 from parakh.reports.service import summarize_report
 
 # The most records that a request writes itself; the worker writes a larger CSV.
-MAX_INLINE_RECORD_COUNT = 100_000
+# Either count takes a few seconds.
+MAX_INLINE_RECORD_COUNTS = {ReportType.SALES: 100_000, ReportType.COUNTERFEIT: 25_000}
 
 
 def create_export(session: Session, *, brand_id: UUID, request: ExportInput) -> ReportExport:
@@ -37,7 +40,8 @@ def create_export(session: Session, *, brand_id: UUID, request: ExportInput) -> 
     )
     session.add(export)
     session.flush()
-    if not has_records or count_records(session, export.criteria) <= MAX_INLINE_RECORD_COUNT:
+    record_count = count_records(session, export.criteria) if has_records else 0
+    if record_count <= MAX_INLINE_RECORD_COUNTS[export.type]:
         write_snapshot(session, export)
     return export
 

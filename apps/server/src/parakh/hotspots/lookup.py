@@ -1,0 +1,59 @@
+"""Finds one hotspot without clustering the whole country."""
+
+from uuid import UUID
+
+import numpy as np
+from sqlalchemy.orm import Session
+
+from parakh.alerts.models import CounterfeitReport
+from parakh.core.database import get_brand_record
+from parakh.core.date_range import DateRange
+from parakh.core.errors import NotFoundError
+from parakh.hotspots.clustering import LINK_DISTANCE_KM
+from parakh.hotspots.detection import Hotspot
+from parakh.hotspots.geometry import LatitudeBand, Points, find_nearest, to_points
+from parakh.hotspots.period import PeriodHotspots
+
+INITIAL_MARGIN_KM = 100
+
+# A hotspot competes for an earlier report with every hotspot that is one link from that report.
+_INFLUENCE_DISTANCE_KM = 2 * LINK_DISTANCE_KM
+
+
+def find_hotspot(
+    session: Session, *, brand_id: UUID, hotspot_id: UUID, period: DateRange
+) -> tuple[PeriodHotspots, Hotspot]:
+    """Return the hotspot at the location of the report `hotspot_id`.
+
+    A hotspot's id changes when its earliest report is dismissed or leaves the period. Going by
+    the location keeps an open screen and a sent notification valid.
+    """
+    report = get_brand_record(session, CounterfeitReport, brand_id=brand_id, record_id=hotspot_id)
+    point = to_points(report.lat, report.lng)
+    band = LatitudeBand(report.lat, INITIAL_MARGIN_KM)
+    while True:
+        found = PeriodHotspots(session, brand_id=brand_id, period=period, band=band)
+        hotspot = found.detection.find_hotspot(point)
+        points = np.vstack([point, found.points[hotspot.indexes]]) if hotspot else point
+        if not _is_near_truncated_component(points, found, band):
+            break
+        band = LatitudeBand(band.lat, 4 * band.margin_km)
+
+    if hotspot is None:
+        raise NotFoundError("Hotspot", hotspot_id)
+    return found, hotspot
+
+
+def list_report_ids(
+    session: Session, *, brand_id: UUID, hotspot_id: UUID, period: DateRange
+) -> list[UUID]:
+    found, hotspot = find_hotspot(session, brand_id=brand_id, hotspot_id=hotspot_id, period=period)
+    return found.get_report_ids(hotspot)
+
+
+def _is_near_truncated_component(points: Points, found: PeriodHotspots, band: LatitudeBand) -> bool:
+    """Tell whether reports outside `band` could change the result at `points`."""
+    is_at_edge = band.get_edge_distances(found.reports.latitudes) <= _INFLUENCE_DISTANCE_KM
+    truncated = found.detection.expand_to_components(np.flatnonzero(is_at_edge))
+    nearest = find_nearest(points, targets=truncated, max_distance_km=_INFLUENCE_DISTANCE_KM)
+    return bool((nearest >= 0).any())
