@@ -17,8 +17,17 @@ const TAGS_BY_EVENT_TYPE: Record<ServerEventType, ApiTag[]> = {
   "member.updated": ["auth", "brands", "members"],
 };
 
+const HOTSPOT_COALESCING_DELAY_MS = 3_000;
+
 const listeners = new Set<(event: ServerEvent) => void>();
-const scheduleInvalidation = createTagInvalidator(invalidateTags);
+const invalidateOtherTags = createTagInvalidator(invalidateTags);
+const invalidateHotspots = createTagInvalidator(invalidateTags, HOTSPOT_COALESCING_DELAY_MS);
+
+// Hotspots are slow to compute, so they are refetched less often and no other query waits for them.
+function scheduleInvalidation(tags: ApiTag[]): void {
+  invalidateOtherTags(tags.filter((tag) => tag !== "hotspots"));
+  invalidateHotspots(tags.filter((tag) => tag === "hotspots"));
+}
 
 /** Refetches what `event` changed and tells the subscribers, however the event arrived. */
 export function dispatchServerEvent(event: ServerEvent): void {

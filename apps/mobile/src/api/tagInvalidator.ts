@@ -6,7 +6,10 @@ export const COALESCING_DELAY_MS = 500;
  * Returns a function that invalidates tags at once when idle. Tags that arrive during a refetch,
  * or shortly after it, share the next one, so that a burst of events cannot starve the queries.
  */
-export function createTagInvalidator(invalidate: (...tags: ApiTag[]) => Promise<void>) {
+export function createTagInvalidator(
+  invalidate: (...tags: ApiTag[]) => Promise<void>,
+  delayMs = COALESCING_DELAY_MS,
+) {
   const pendingTags = new Set<ApiTag>();
   let isBusy = false;
 
@@ -16,7 +19,7 @@ export function createTagInvalidator(invalidate: (...tags: ApiTag[]) => Promise<
     const tags = [...pendingTags];
     pendingTags.clear();
     await invalidate(...tags);
-    setTimeout(flushTags, COALESCING_DELAY_MS);
+    setTimeout(flushTags, delayMs);
   }
 
   return (tags: readonly ApiTag[]): void => {
