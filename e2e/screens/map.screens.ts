@@ -49,6 +49,7 @@ test("map of a new brand", async ({ page, admin, consumerApi }) => {
   await captureScreen(page, "map-empty");
 
   await postReport(consumerApi, { lat: 27.7172, lng: 85.324 });
+  await page.reload();
   await page.getByRole("button", { name: /^Outside India/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, "map-outside-india");
 });

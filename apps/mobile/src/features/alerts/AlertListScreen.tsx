@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { router, Stack, useLocalSearchParams } from "expo-router";
 import { QueryBanner } from "@/api";
 import { EmptyState, Screen, ScreenHeader, Text } from "@/components";
 import { formatDateRange } from "@/lib/dates";
@@ -23,6 +23,8 @@ export function AlertListScreen() {
       header={<ScreenHeader title={title} onBack={router.back} />}
       banner={<QueryBanner query={list} />}
     >
+      {/* From iOS 26 a swipe right anywhere would go back instead of marking the row read. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <AlertFeed
         list={list}
         header={

@@ -27,7 +27,7 @@ export function AlertRow({
   return (
     <SpringPressable
       aria-label={(alert.read ? facts : ["Unread", ...facts]).join(", ")}
-      onPress={() => router.push(`/alerts/${alert.id}`)}
+      onPress={() => router.navigate(`/alerts/${alert.id}`)}
       isDimmedWhenDisabled={false}
       style={styles.row}
       {...pressableProps}

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import type { AlertResponse } from "@/api/generated";
 import { usePushPermissionStore } from "@/features/notifications/usePushRegistration";
-import { apiError, fakeApi, getPathname, renderScreen } from "@/testing";
+import { apiError, fakeApi, getPathname, renderScreen, SCREEN_PATH } from "@/testing";
 import { buildAlert } from "@/testing/buildAlert";
 import { AlertsScreen } from "./AlertsScreen";
 
@@ -16,12 +16,16 @@ const pressButton = async (name: string | RegExp) => fireEvent.press(await findB
 const expectQuery = (expected: Record<string, string>) =>
   waitFor(() => expect(fakeApi.getRequests("GET /alerts").at(-1)?.query).toEqual(expected));
 
+async function applySheetFilter(...chipNames: string[]) {
+  for (const name of ["Filter alerts", ...chipNames, "Show alerts"]) await pressButton(name);
+}
+
 async function performRowAction(actionName: string) {
   const row = await findButton(/Amla Hair Oil/);
   fireEvent(row, "accessibilityAction", { nativeEvent: { actionName } });
 }
 
-test("a row states unread, product, place, time and status under its day", async () => {
+test("a row states unread, product, location, time and status under its day", async () => {
   serveAlerts([buildAlert({ read: false })]);
 
   await renderScreen(<AlertsScreen />);
@@ -49,6 +53,20 @@ test("pressing a row opens its alert", async () => {
   expect(getPathname()).toBe("/alerts/a1");
 });
 
+test("a double tap on a row opens its alert once", async () => {
+  serveAlerts([buildAlert()]);
+  await renderScreen(<AlertsScreen />);
+  const row = await findButton(/Amla Hair Oil/);
+
+  await act(async () => {
+    fireEvent.press(row);
+    fireEvent.press(row);
+  });
+  await act(async () => router.back());
+
+  expect(getPathname()).toBe(SCREEN_PATH);
+});
+
 test("the unread chip shows 999+ where the server stopped counting", async () => {
   serveAlerts([buildAlert()], 1000);
 
@@ -70,7 +88,7 @@ test("the filter sheet selects a zone together with reports outside India", asyn
   serveAlerts([buildAlert()]);
   await renderScreen(<AlertsScreen />);
 
-  for (const name of ["Filter alerts", "North-East", "Outside India"]) await pressButton(name);
+  await applySheetFilter("North-East", "Outside India");
 
   await expectQuery({ zone: "NorthEast", outsideIndia: "true" });
 });
@@ -83,6 +101,24 @@ test("a search without matches names its text", async () => {
 
   expect(await screen.findByText("No alert matches “saffron”.")).toBeOnTheScreen();
   await expectQuery({ search: "saffron" });
+});
+
+test("a filter without matches is named", async () => {
+  serveAlerts([]);
+  await renderScreen(<AlertsScreen />);
+
+  await applySheetFilter("Confirmed", "West", "South");
+
+  expect(await screen.findByText("No alert matches Confirmed · West or South.")).toBeOnTheScreen();
+});
+
+test("filters chosen in the sheet are stated above the rows", async () => {
+  serveAlerts([buildAlert()]);
+  await renderScreen(<AlertsScreen />);
+
+  await applySheetFilter("Dismissed", "West");
+
+  expect(await screen.findByText("Showing Dismissed · West")).toBeOnTheScreen();
 });
 
 test("an analyst marks all alerts read", async () => {

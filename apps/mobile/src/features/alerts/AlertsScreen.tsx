@@ -3,14 +3,20 @@ import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { invalidateTags, QueryBanner, useIsOffline, useRefetchOnFocus } from "@/api";
 import { getUnreadAlertCountOptions } from "@/api/generated/@tanstack/react-query.gen";
-import { RoundButton, Screen, ScreenHeader, SearchField } from "@/components";
+import { RoundButton, Screen, ScreenHeader, SearchField, Text } from "@/components";
 import { NotificationPermissionPrompt } from "@/features/notifications/NotificationPermissionPrompt";
 import { spacing } from "@/theme";
 import { AlertFeed, type AlertFeedRef } from "./feed/AlertFeed";
 import { FeedEmptyState } from "./feed/FeedEmptyState";
 import { FilterChips } from "./feed/FilterChips";
 import { FilterSheet } from "./feed/FilterSheet";
-import { EMPTY_FILTER, type FeedFilter, isFilterApplied, toAlertQuery } from "./feed/feedFilter";
+import {
+  EMPTY_FILTER,
+  type FeedFilter,
+  formatFilter,
+  isFilterApplied,
+  toAlertQuery,
+} from "./feed/feedFilter";
 import { useAlertList, useMarkAllRead } from "./queries";
 
 // Also refreshes the unread count, which the tab badge shows.
@@ -74,8 +80,14 @@ export function AlertsScreen() {
         list={list}
         onRefresh={refreshAlerts}
         header={
-          <View style={styles.prompt}>
+          <View style={styles.listHeader}>
             <NotificationPermissionPrompt />
+            {/* A selected chip can be scrolled out of view. */}
+            {isFilterApplied(filter) && Boolean(list.items?.length) && (
+              <Text variant="secondary" tone="muted">
+                Showing {formatFilter(filter)}
+              </Text>
+            )}
           </View>
         }
         empty={
@@ -99,5 +111,5 @@ export function AlertsScreen() {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
-  prompt: { paddingTop: spacing.xs },
+  listHeader: { gap: spacing.sm, paddingTop: spacing.xs },
 });

@@ -25,7 +25,7 @@ export function DashboardDrawer({ isVisible, onClose }: Props) {
 
   function openScreen(path: string) {
     onClose();
-    router.push(path);
+    router.navigate(path);
   }
 
   return (

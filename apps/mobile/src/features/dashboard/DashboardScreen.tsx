@@ -41,7 +41,7 @@ export function DashboardScreen() {
             <RoundButton
               initials={getInitials(brand.name)}
               label={`Settings for ${brand.name}`}
-              onPress={() => router.push("/settings")}
+              onPress={() => router.navigate("/settings")}
             />
           }
         />

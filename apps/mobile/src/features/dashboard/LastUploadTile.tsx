@@ -10,7 +10,7 @@ export function LastUploadTile({ file }: { file: ProductFileResponse }) {
   const rowCount = file.status === "ready" ? formatCount(file.rowCount, "row") : null;
 
   return (
-    <Card padding="horizontal" onPress={() => router.push(`/files/${file.id}`)}>
+    <Card padding="horizontal" onPress={() => router.navigate(`/files/${file.id}`)}>
       <ListRow
         title={file.fileName}
         subtitle={joinFacts("Last upload", formatShortDate(file.uploadedAt), rowCount)}

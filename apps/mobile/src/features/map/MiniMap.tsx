@@ -9,7 +9,7 @@ import { ZoneLayer } from "./outline/ZoneLayer";
 import { useLayoutSize } from "./useLayoutSize";
 import type { ZoneRisk } from "./zoneTints";
 
-// The outlines have no streets, so a lone point is shown with enough coast and border to place it.
+// The outlines have no streets, so a lone point is shown with enough coast and border to locate it.
 const SINGLE_POINT_ZOOM = 4.6;
 const MAX_ZOOM = 14;
 const MAX_THUMBNAIL_HEIGHT = 104;

@@ -7,7 +7,7 @@ import { useServices } from "@/services";
 import { sizes, spacing } from "@/theme";
 import type { MapCanvasProps } from "./canvasProps";
 import { clamp, getViewBounds, type Size } from "./geometry/camera";
-import { getClusterCamera, MAX_ZOOM, selectVisibleHotspots } from "./markers";
+import { describeMarker, getClusterCamera, MAX_ZOOM, selectVisibleHotspots } from "./markers";
 import { OutlineMap } from "./outline/OutlineMap";
 import { type MapFilter, useRankedHotspots, useViewportMarkers } from "./queries";
 import { StreetZoneMap } from "./street/StreetZoneMap";
@@ -62,8 +62,14 @@ export function ZoneMap({ ref, filter, overview, navigation, viewSize, ...props 
 
   function handleMarkerPress(marker: MapMarker) {
     const closerCamera = marker.bounds && getClusterCamera(marker.bounds, current, viewSize);
-    if (closerCamera) moveTo(closerCamera);
-    else navigation.openMarker(marker);
+    if (!closerCamera) {
+      navigation.openMarker(marker);
+    } else if (isOffline) {
+      // The server forms the clusters, so a closer view would show the same one.
+      showToast({ tone: "info", message: `${describeMarker(marker)}. Reconnect to see each one.` });
+    } else {
+      moveTo(closerCamera);
+    }
   }
 
   function changeZoom(levelCount: number) {

@@ -11,7 +11,7 @@ export function useMapNavigation({ from, to, hideDismissed }: MapFilter) {
 
   return useMemo(() => {
     function openReportList(params: Record<string, string | number>) {
-      router.push({
+      router.navigate({
         pathname: "/alerts/list",
         params: { ...params, from, to, hideDismissed: String(hideDismissed) },
       });
@@ -21,9 +21,9 @@ export function useMapNavigation({ from, to, hideDismissed }: MapFilter) {
       openZone: (zone: Zone) => openReportList({ title: `${formatZone(zone)} zone`, zone }),
       openOutsideIndia: () => openReportList({ title: formatZone(null), outsideIndia: "true" }),
       openMarker: ({ id, city, bounds }: MapMarker) =>
-        bounds ? openReportList({ title: city, ...bounds }) : router.push(`/alerts/${id}`),
+        bounds ? openReportList({ title: city, ...bounds }) : router.navigate(`/alerts/${id}`),
       openHotspot: ({ id }: MapHotspot) =>
-        router.push({ pathname: "/hotspots/[id]", params: { id, from, to } }),
+        router.navigate({ pathname: "/hotspots/[id]", params: { id, from, to } }),
     };
   }, [router, from, to, hideDismissed]);
 }

@@ -13,7 +13,7 @@ export function AlertFacts({ alert }: { alert: AlertDetailResponse }) {
         <KeyValueRow
           label="Reported by"
           value={consumerName ?? "Anonymous"}
-          onPress={consumerId ? () => router.push(`/consumers/${consumerId}`) : undefined}
+          onPress={consumerId ? () => router.navigate(`/consumers/${consumerId}`) : undefined}
         />
       </RowGroup>
     </Card>

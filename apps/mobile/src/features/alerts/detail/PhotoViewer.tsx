@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -7,7 +8,7 @@ import { RoundButton, Text } from "@/components";
 import { Overlay } from "@/components/overlay/Overlay";
 import { useOverlayProgress } from "@/components/overlay/OverlayLayer";
 import { colors, radii, spacing } from "@/theme";
-import { INITIAL_ZOOM, panBy, zoomAround } from "./zoom";
+import { type Frame, fitFrame, INITIAL_ZOOM, panBy, type Size, zoomAround } from "./zoom";
 
 const DOUBLE_TAP_SCALE = 2.5;
 
@@ -25,7 +26,9 @@ export function PhotoViewer({ isVisible, ...props }: Props & { isVisible: boolea
 function ViewerContent({ path, onClose }: Props) {
   const insets = useSafeAreaInsets();
   const progress = useOverlayProgress();
-  const { gesture, zoomStyle } = useZoomGesture();
+  const viewport = useWindowDimensions();
+  const [photoSize, setPhotoSize] = useState<Size>(viewport);
+  const { gesture, zoomStyle } = useZoomGesture(fitFrame(photoSize, viewport));
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
   return (
@@ -39,6 +42,7 @@ function ViewerContent({ path, onClose }: Props) {
               contentFit="contain"
               // Downscaling to the view's size would discard the detail that zooming reveals.
               allowDownscaling={false}
+              onLoad={({ source }) => setPhotoSize(source)}
               style={styles.fill}
             />
           </Animated.View>
@@ -56,24 +60,23 @@ function ViewerContent({ path, onClose }: Props) {
   );
 }
 
-function useZoomGesture() {
-  const viewport = useWindowDimensions();
+function useZoomGesture(frame: Frame) {
   const zoom = useSharedValue(INITIAL_ZOOM);
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
     const scale = zoom.get().scale * scaleChange;
-    zoom.set(zoomAround(zoom.get(), scale, { x: focalX, y: focalY }, viewport));
+    zoom.set(zoomAround(zoom.get(), scale, { x: focalX, y: focalY }, frame));
   });
   const pan = Gesture.Pan()
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
-      zoom.set(panBy(zoom.get(), { x: changeX, y: changeY }, viewport));
+      zoom.set(panBy(zoom.get(), { x: changeX, y: changeY }, frame));
     });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .onEnd(({ x, y }) => {
       const scale = zoom.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE;
-      zoom.set(withTiming(zoomAround(zoom.get(), scale, { x, y }, viewport)));
+      zoom.set(withTiming(zoomAround(zoom.get(), scale, { x, y }, frame)));
     });
   const zoomStyle = useAnimatedStyle(() => {
     const { x, y, scale } = zoom.get();

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { EmptyState, NoResultsState } from "@/components";
 import { useIsAdmin } from "@/features/session";
-import { type FeedFilter, isFilterApplied } from "./feedFilter";
+import { type FeedFilter, formatFilter, isFilterApplied } from "./feedFilter";
 
 type Props = {
   search: string;
@@ -14,12 +14,13 @@ export function FeedEmptyState({ search, filter, onClearSearch, onClearFilter }:
   const isAdmin = useIsAdmin();
 
   if (search) {
-    const scope = isFilterApplied(filter) ? " with these filters" : "";
+    const scope = isFilterApplied(filter) ? ` in ${formatFilter(filter)}` : "";
     const message = `No alert matches “${search}”${scope}.`;
     return <NoResultsState query={search} message={message} onClear={onClearSearch} />;
   }
   if (isFilterApplied({ ...filter, isUnreadOnly: false })) {
-    return <NoResultsState message="No alert matches these filters." onClear={onClearFilter} />;
+    const message = `No alert matches ${formatFilter(filter)}.`;
+    return <NoResultsState message={message} onClear={onClearFilter} />;
   }
   if (filter.isUnreadOnly) {
     return (
@@ -33,7 +34,7 @@ export function FeedEmptyState({ search, filter, onClearSearch, onClearFilter }:
   }
   const connectAction = {
     label: "Connect your consumer app",
-    onPress: () => router.push("/settings/api-keys"),
+    onPress: () => router.navigate("/settings/api-keys"),
   };
   return (
     <EmptyState

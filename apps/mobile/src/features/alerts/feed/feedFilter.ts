@@ -1,5 +1,7 @@
 import type { AlertStatus } from "@/api/generated";
-import { isZone, type Zone } from "@/lib/zones";
+import { joinFacts } from "@/lib/text";
+import { formatZone, isZone, type Zone } from "@/lib/zones";
+import { STATUS_DISPLAYS } from "../alertStatuses";
 import type { AlertQuery } from "../queries";
 
 export type FeedFilter = {
@@ -13,6 +15,15 @@ export const EMPTY_FILTER: FeedFilter = { isUnreadOnly: false, statuses: [], zon
 
 export function isFilterApplied({ isUnreadOnly, statuses, zones }: FeedFilter): boolean {
   return isUnreadOnly || statuses.length > 0 || zones.length > 0;
+}
+
+/** "Unread · New or Confirmed · West". */
+export function formatFilter({ isUnreadOnly, statuses, zones }: FeedFilter): string {
+  return joinFacts(
+    isUnreadOnly && "Unread",
+    statuses.map((status) => STATUS_DISPLAYS[status].label).join(" or "),
+    zones.map(formatZone).join(" or "),
+  );
 }
 
 export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {

@@ -96,6 +96,14 @@ it("zooms in on a pressed cluster, which splits", async () => {
   expect(await screen.findByLabelText("Report in Gurugram")).toBeOnTheScreen();
 });
 
+it("explains that a pressed cluster cannot split offline", async () => {
+  await renderZoneMap({ isOffline: true });
+
+  fireEvent.press(await screen.findByLabelText(CLUSTER_LABEL));
+
+  expect(await screen.findByText(/Reconnect to see each one/)).toBeOnTheScreen();
+});
+
 it("returns to all of India", async () => {
   await renderZoneMap();
   fireEvent.press(await screen.findByLabelText(CLUSTER_LABEL));

@@ -68,5 +68,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.danger,
   },
   cluster: { backgroundColor: colors.page },
-  label: { position: "absolute", top: "50%", maxWidth: 72, pointerEvents: "none" },
+  label: {
+    position: "absolute",
+    top: "50%",
+    maxWidth: 80,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.sm,
+    backgroundColor: colors.backdrop,
+    pointerEvents: "none",
+  },
 });
