@@ -29,6 +29,11 @@ export default defineConfig({
   projects: [
     { name: "e2e", testMatch: "*.spec.ts" },
     { name: "screens-390", testMatch: "*.screens.ts" },
-    { name: "screens-320", testMatch: "*.screens.ts", use: { viewport: SMALL_PHONE } },
+    {
+      name: "screens-320",
+      testMatch: "*.screens.ts",
+      use: { viewport: SMALL_PHONE },
+      metadata: { textScale: 1.3 },
+    },
   ],
 });

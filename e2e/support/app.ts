@@ -1,11 +1,7 @@
 /** Drives the app in the browser. */
-import path from "node:path";
-import { type Page, type Request, type Route, test } from "@playwright/test";
-import { ROOT_DIRECTORY } from "../../dev/scripts/environment";
+import type { Page, Request, Route } from "@playwright/test";
 import type { Account } from "./accounts";
 import { getInstallation } from "./installation";
-
-const TRANSITION_MS = 600;
 
 /** Opens `route` as `account`, or signed out when it is null. */
 export async function openApp(page: Page, account: Account | null, route = "/"): Promise<void> {
@@ -52,11 +48,4 @@ export function failApi(page: Page, pathPattern: RegExp): Promise<void> {
 export async function disconnectApi(page: Page): Promise<void> {
   await interceptApi(page, /./, (route) => route.abort());
   await page.routeWebSocket(/\/events$/, (socket) => socket.close());
-}
-
-/** Writes screenshots/<viewport width>/<name>.png. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
-  await page.waitForTimeout(TRANSITION_MS);
-  const width = String(test.info().project.use.viewport?.width);
-  await page.screenshot({ path: path.join(ROOT_DIRECTORY, "screenshots", width, `${name}.png`) });
 }

@@ -35,7 +35,8 @@ async function startServer(variables: Record<string, string>) {
     stdio: ["pipe", "pipe", "inherit"],
   });
   for await (const line of createInterface(child.stdout)) {
-    const details: Pick<Installation, "apiUrl" | "directory" | "env"> = JSON.parse(line);
+    const details: Pick<Installation, "apiUrl" | "directory" | "env" | "processId"> =
+      JSON.parse(line);
     const stop = () => {
       child.stdin.end();
       return once(child, "exit");

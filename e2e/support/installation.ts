@@ -8,6 +8,8 @@ export type Installation = {
   directory: string;
   /** Points a Python process at the same database, Redis and storage. */
   env: Record<string, string>;
+  /** The process that runs the API and the worker. */
+  processId: number;
 };
 
 export function publishInstallation(installation: Installation): void {
