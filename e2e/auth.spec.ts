@@ -5,13 +5,13 @@ import {
   createUser,
   disconnectApi,
   expect,
-  getInstallation,
   openApp,
   readJson,
   test,
   waitForSignInLink,
 } from "./support";
-import { getButton } from "./support/locators";
+import { followLink } from "./support/links";
+import { confirmDialog, getButton } from "./support/locators";
 
 const PASSWORD = "neem and tulsi";
 
@@ -36,13 +36,6 @@ async function requestLink(page: Page, email: string): Promise<string> {
   await getButton(page, "Email me a sign-in link").click();
   await expect(page.getByText("Check your email")).toBeVisible();
   return waitForSignInLink(email);
-}
-
-/** Presses the landing page's button, whose `parakh://` address is a path in the browser. */
-async function followLink(page: Page, link: string) {
-  await page.goto(link);
-  const deepLink = await page.getByRole("link", { name: "Open Parakh" }).getAttribute("href");
-  await page.goto(String(deepLink).replace("parakh:/", getInstallation().appUrl));
 }
 
 test("a new user signs up by link, creates a brand and sets a password", async ({ page }) => {
@@ -136,6 +129,25 @@ test("a session ended elsewhere returns to Sign in and erases the cache", async 
 
   await expect(page.getByText("Your session has ended. Sign in again.")).toBeVisible();
   await expect.poll(() => readStorage(page)).not.toMatch(/parakh\.cache|sessionToken/);
+});
+
+test("a sign-out made offline ends the server's session after a restart", async ({
+  page,
+  admin,
+}) => {
+  await openApp(page, admin, "/settings");
+  await expect(getButton(page, "Sign out")).toBeVisible();
+  await disconnectApi(page);
+  await getButton(page, "Sign out").click();
+  await confirmDialog(page, "Sign out");
+  await expect(page.getByLabel("Work email")).toBeVisible();
+  await page.reload();
+  await expect(await admin.api.get("/auth/session")).toBeOK();
+
+  await page.unrouteAll();
+
+  await expect.poll(async () => (await admin.api.get("/auth/session")).status()).toBe(401);
+  await expect.poll(() => readStorage(page)).not.toContain(admin.token);
 });
 
 test("the app starts offline from its cache and recovers by itself", async ({ page, admin }) => {

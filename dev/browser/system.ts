@@ -17,4 +17,5 @@ export const system: SystemService = {
     openedUrls.push("app-settings:");
   },
   isNotificationPermissionDenied: async () => readOverride("pushPermission") === "denied",
+  async dismissNotifications() {},
 };

@@ -1,6 +1,6 @@
 import axios, { type AxiosError } from "axios";
 import { setApiReachable } from "./connectivity";
-import { isCancellation, isUnreachableError } from "./errors";
+import { getApiError, isCancellation, isUnreachableError } from "./errors";
 import { client } from "./generated/client.gen";
 import { invalidateTags } from "./queryClient";
 import { getAuthorizationHeaders, rejectSessionToken } from "./sessionToken";
@@ -31,9 +31,11 @@ function handleFailure(error: AxiosError): void {
   // A late answer to an earlier session's request must not affect the current session.
   const { Authorization: authorization } = getAuthorizationHeaders();
   if (!authorization || error.config?.headers.Authorization !== authorization) return;
-  if (error.response?.status === 401) rejectSessionToken();
+  const apiError = getApiError(error);
+  // A refused sign-in link also answers 401, and says nothing about the current session.
+  if (apiError?.status === 401 && apiError.code !== "invalid_link") rejectSessionToken();
   // The member's role or brand may have changed since the session was read.
-  if (error.response?.status === 403) void invalidateTags("auth");
+  if (apiError?.status === 403) void invalidateTags("auth");
 }
 
 /** Points the generated client at the API. Call it before any query key is built. */

@@ -10,6 +10,9 @@ export type TokenStorage = {
   load(): Promise<string | null>;
   save(token: string): Promise<void>;
   clear(): Promise<void>;
+  /** The tokens of sessions that were signed out here and are still open on the server. */
+  loadSignedOutTokens(): Promise<string[]>;
+  saveSignedOutTokens(tokens: string[]): Promise<void>;
 };
 
 export type PushTarget = { type: "alert" | "hotspot"; id: string };
@@ -77,6 +80,8 @@ export type SystemService = {
   openUrl(url: string): Promise<void>;
   openSettings(): Promise<void>;
   isNotificationPermissionDenied(): Promise<boolean>;
+  /** Removes the app's notifications from the system's tray. */
+  dismissNotifications(): Promise<void>;
 };
 
 export type MapService = {

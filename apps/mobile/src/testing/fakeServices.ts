@@ -14,6 +14,8 @@ export function createFakeServices(overrides: ServiceOverrides = {}): Services {
       load: createResolvingMock(null),
       save: createResolvingMock(),
       clear: createResolvingMock(),
+      loadSignedOutTokens: createResolvingMock([]),
+      saveSignedOutTokens: createResolvingMock(),
       ...overrides.tokenStorage,
     },
     push: {
@@ -39,6 +41,7 @@ export function createFakeServices(overrides: ServiceOverrides = {}): Services {
       openUrl: createResolvingMock(),
       openSettings: createResolvingMock(),
       isNotificationPermissionDenied: createResolvingMock(false),
+      dismissNotifications: createResolvingMock(),
       ...overrides.system,
     },
     maps: { ...overrides.maps },

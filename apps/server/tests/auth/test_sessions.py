@@ -3,9 +3,24 @@ from datetime import timedelta
 import jwt
 import time_machine
 
+from parakh.auth.models import PushPlatform
+from parakh.auth.sessions import authenticate_token, set_push_token
+
 
 def test_sign_out_takes_effect_on_the_next_request(admin_client):
     admin_client.post("/auth/logout")
+
+    assert admin_client.get("/auth/session").status_code == 401
+
+
+def test_push_registration_racing_a_sign_out_does_not_restore_the_session(session, admin_client):
+    user_session = authenticate_token(session, token=admin_client.token)
+    admin_client.post("/auth/logout")
+
+    set_push_token(
+        session, user_session=user_session, push_token="token-1", push_platform=PushPlatform.IOS
+    )
+    session.commit()
 
     assert admin_client.get("/auth/session").status_code == 401
 

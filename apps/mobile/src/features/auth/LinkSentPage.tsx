@@ -1,5 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useState } from "react";
 import { BackHandler } from "react-native";
 import { requestSignInLinkMutation } from "@/api/generated/@tanstack/react-query.gen";
 import { Button, showToast } from "@/components";
@@ -15,13 +16,15 @@ export function LinkSentPage({ email, onBack }: { email: string; onBack: () => v
   });
 
   // This page is a state of the Sign in route, so Android's back button would leave the app.
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack]),
+  );
 
   return (
     <AuthPage

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { signOut, useSessionQuery } from "@/features/session";
+import { useSessionQuery, useSignOut } from "@/features/session";
 import { AuthPage, AuthSecondaryAction } from "./AuthPage";
 import { CreateBrandForm } from "./CreateBrandForm";
 import { InvitationCard } from "./InvitationCard";
@@ -7,6 +7,7 @@ import { InvitationCard } from "./InvitationCard";
 /** For a user with no brand: accept an invitation, or create a brand. */
 export function WelcomeScreen() {
   const { data: session } = useSessionQuery();
+  const signOut = useSignOut();
   const [prefersOwnBrand, setPrefersOwnBrand] = useState(false);
   if (!session) return null;
   const { invitations, user } = session;
@@ -34,7 +35,7 @@ export function WelcomeScreen() {
           onPress={() => setPrefersOwnBrand(!prefersOwnBrand)}
         />
       )}
-      <AuthSecondaryAction label="Sign out" onPress={signOut} />
+      <AuthSecondaryAction label="Sign out" onPress={signOut.mutate} />
     </AuthPage>
   );
 }

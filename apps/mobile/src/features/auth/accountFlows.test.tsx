@@ -3,9 +3,11 @@ import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-
 import { ExpoRoot } from "expo-router";
 import { AppProviders } from "@/AppProviders";
 import { invalidateTags } from "@/api";
+import { setApiReachable } from "@/api/connectivity";
 import { Button } from "@/components";
 import { RootLayout } from "@/features/navigation/RootLayout";
-import { signOut, usePasswordOfferStore, useSessionRestore } from "@/features/session";
+import { usePasswordOfferStore, useSignOut } from "@/features/session";
+import { StartupGate } from "@/StartupGate";
 import { apiError, buildSession, createFakeServices, fakeApi, SESSION_TOKEN } from "@/testing";
 import { createRouteContext } from "@/testing/createRouteContext";
 import { MagicLinkScreen } from "./MagicLinkScreen";
@@ -17,9 +19,13 @@ const MAIN_LABEL = "Sign out of the main screen";
 const LINK_PATH = "/auth/magic?token=link-token";
 const linkSession = { ...buildSession(), isCurrentPasswordRequired: false };
 
+function MainLayout() {
+  return <Button label={MAIN_LABEL} onPress={useSignOut().mutate} />;
+}
+
 const routes = createRouteContext({
   _layout: RootLayout,
-  "(main)/_layout": () => <Button label={MAIN_LABEL} onPress={signOut} />,
+  "(main)/_layout": MainLayout,
   "(main)/index": () => null,
   "sign-in": SignInScreen,
   welcome: WelcomeScreen,
@@ -27,15 +33,22 @@ const routes = createRouteContext({
   "auth/magic": MagicLinkScreen,
 });
 
-function Router({ location }: { location: string }) {
-  return useSessionRestore() ? <ExpoRoot context={routes} location={location} /> : null;
-}
-
-async function startApp({ location = "/", storedToken = null as string | null } = {}) {
-  const services = createFakeServices({ tokenStorage: { load: async () => storedToken } });
+async function startApp({
+  location = "/",
+  storedToken = null as string | null,
+  signedOutTokens = [] as string[],
+} = {}) {
+  const services = createFakeServices({
+    tokenStorage: {
+      load: async () => storedToken,
+      loadSignedOutTokens: async () => signedOutTokens,
+    },
+  });
   render(
     <AppProviders services={services}>
-      <Router location={location} />
+      <StartupGate>
+        <ExpoRoot context={routes} location={location} />
+      </StartupGate>
     </AppProviders>,
   );
   await act(async () => {});
@@ -66,9 +79,13 @@ async function startSignedIn() {
   return services;
 }
 
+const listLogoutHeaders = () =>
+  fakeApi.getRequests("POST /auth/logout").map(({ headers }) => headers.Authorization);
+
 beforeEach(() => {
   usePasswordOfferStore.setState({ isPending: false });
   fakeApi.on("GET /auth/session", buildSession());
+  fakeApi.on("POST /auth/logout", null);
   fakeApi.on("POST /auth/login", { token: SESSION_TOKEN });
   fakeApi.on("POST /auth/magic/redeem", { token: SESSION_TOKEN });
 });
@@ -100,6 +117,16 @@ test("too many failed sign-ins names the limit", async () => {
   await submitPassword();
 
   expect(await screen.findByText(/10 in 15 minutes/)).toBeOnTheScreen();
+});
+
+test("a sign-in that cannot reach the server keeps the input", async () => {
+  await startApp();
+  fakeApi.disconnect();
+
+  await submitPassword();
+
+  expect(await screen.findByText(/Parakh can’t be reached/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Work email")).toHaveDisplayValue(" meera@example.com ");
 });
 
 test("a link is not requested for an invalid email", async () => {
@@ -165,6 +192,16 @@ test("a link is not spent for a signed-in user who stays signed in", async () =>
   expect(fakeApi.getRequests("POST /auth/magic/redeem")).toEqual([]);
 });
 
+test("a spent link leaves a signed-in user signed in", async () => {
+  fakeApi.on("POST /auth/magic/redeem", apiError(401, "invalid_link"));
+  await startApp({ location: LINK_PATH, storedToken: SESSION_TOKEN });
+
+  await pressButton("Use this link");
+  await pressButton("Back to Parakh");
+
+  expect(await screen.findByText(MAIN_LABEL)).toBeOnTheScreen();
+});
+
 test("a failed brand creation keeps the input", async () => {
   fakeApi.on("GET /auth/session", { ...buildSession(), member: null, brand: null });
   fakeApi.on("POST /brands", apiError(500, "internal_error"));
@@ -189,9 +226,39 @@ test("sign-out ends the session on the server", async () => {
 
   await pressButton(MAIN_LABEL);
 
-  expect(fakeApi.getRequests("POST /auth/logout")[0]?.headers.Authorization).toBe(
-    `Bearer ${SESSION_TOKEN}`,
-  );
+  expect(listLogoutHeaders()).toEqual([`Bearer ${SESSION_TOKEN}`]);
+});
+
+test("a sign-out made offline reaches the server on reconnection", async () => {
+  const { tokenStorage } = await startSignedIn();
+  fakeApi.disconnect();
+  await pressButton(MAIN_LABEL);
+  expect(tokenStorage.saveSignedOutTokens).toHaveBeenLastCalledWith([SESSION_TOKEN]);
+
+  fakeApi.reconnect();
+  await act(async () => setApiReachable(true));
+
+  expect(listLogoutHeaders()).toEqual([`Bearer ${SESSION_TOKEN}`]);
+  expect(tokenStorage.saveSignedOutTokens).toHaveBeenLastCalledWith([]);
+});
+
+test("an earlier session that has already ended is forgotten, and the current one stays", async () => {
+  fakeApi.on("POST /auth/logout", apiError(401, "unauthenticated"));
+
+  const { tokenStorage } = await startApp({ storedToken: SESSION_TOKEN, signedOutTokens: ["old"] });
+
+  expect(await screen.findByText(MAIN_LABEL)).toBeOnTheScreen();
+  expect(listLogoutHeaders()).toEqual(["Bearer old"]);
+  expect(tokenStorage.saveSignedOutTokens).toHaveBeenLastCalledWith([]);
+});
+
+test("a signed-out token is kept when the server fails to end its session", async () => {
+  fakeApi.on("POST /auth/logout", apiError(503, "database_unavailable"));
+  const { tokenStorage } = await startSignedIn();
+
+  await pressButton(MAIN_LABEL);
+
+  expect(tokenStorage.saveSignedOutTokens).toHaveBeenLastCalledWith([SESSION_TOKEN]);
 });
 
 test("sign-out erases the account's data even offline", async () => {
@@ -203,6 +270,7 @@ test("sign-out erases the account's data even offline", async () => {
   await waitFor(async () => expect(await readStorage()).toBe("[]"));
   expect(services.tokenStorage.clear).toHaveBeenCalled();
   expect(services.fileSharing.clearFiles).toHaveBeenCalled();
+  expect(services.system.dismissNotifications).toHaveBeenCalled();
 });
 
 test("a 401 returns to Sign in and erases the cache", async () => {

@@ -1,6 +1,5 @@
 import { useMutation, useMutationState } from "@tanstack/react-query";
 import { type LoginInput, logIn, redeemSignInLink } from "@/api/generated";
-import { useSessionTokenStore } from "@/api/sessionToken";
 import { signOut, startSession, usePasswordOfferStore } from "@/features/session";
 import { useServices } from "@/services";
 
@@ -24,14 +23,14 @@ export function useLinkSignIn() {
     async mutationFn(linkToken: string) {
       // The current session, if any, ends only once the link has proved valid.
       const { data } = await redeemSignInLink({ body: { token: linkToken } });
-      if (useSessionTokenStore.getState().token) await signOut();
+      signOut(services);
       usePasswordOfferStore.setState({ isPending: true });
       await startSession(services, data.token);
     },
   });
 }
 
-/** The latest attempt with `linkToken`. It outlives a screen, which a change of stage remounts. */
+/** The latest attempt with `linkToken`. It outlives a screen, which the loading stage unmounts. */
 export function useLinkSignInAttempt(linkToken: string) {
   const attempts = useMutationState({ filters: { mutationKey: LINK_SIGN_IN_KEY } });
   return attempts.findLast(({ variables }) => variables === linkToken);

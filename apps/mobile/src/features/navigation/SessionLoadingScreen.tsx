@@ -1,11 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import { getErrorMessage } from "@/api";
 import { BrandMark, Button, ErrorState, Screen } from "@/components";
-import { signOut, useSessionQuery } from "@/features/session";
+import { useSessionQuery, useSignOut } from "@/features/session";
 
 /** Shown when there is a session token but no stored copy of the session. */
 export function SessionLoadingScreen() {
   const session = useSessionQuery();
+  const signOut = useSignOut();
 
   if (!session.error) {
     return (
@@ -15,7 +16,9 @@ export function SessionLoadingScreen() {
     );
   }
   return (
-    <Screen footer={<Button label="Sign out" variant="outlined" isFlexible onPress={signOut} />}>
+    <Screen
+      footer={<Button label="Sign out" variant="outlined" isFlexible onPress={signOut.mutate} />}
+    >
       <ErrorState
         title="Your account didn’t load"
         message={getErrorMessage(session.error)}

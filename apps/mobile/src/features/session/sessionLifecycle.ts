@@ -1,17 +1,14 @@
 import { Image } from "expo-image";
-import { getSession, logOut } from "@/api/generated";
+import { getSession } from "@/api/generated";
 import { getSessionQueryKey } from "@/api/generated/@tanstack/react-query.gen";
 import { eraseOfflineCache, restoreOfflineCache } from "@/api/offlineCache";
 import { queryClient } from "@/api/queryClient";
-import {
-  getAuthorizationHeaders,
-  toAuthorizationHeaders,
-  useSessionTokenStore,
-} from "@/api/sessionToken";
+import { toAuthorizationHeaders, useSessionTokenStore } from "@/api/sessionToken";
 import type { Services } from "@/services";
+import { restoreSignedOutTokens, revokeSession } from "./sessionRevocation";
 
 /** Removes everything that the device holds of an account. */
-export async function eraseAccountData({ tokenStorage, fileSharing }: Services): Promise<void> {
+export async function eraseAccountData(services: Services): Promise<void> {
   queryClient.removeQueries();
   const mutationCache = queryClient.getMutationCache();
   // A pending mutation may be the sign-in that is calling this.
@@ -19,15 +16,17 @@ export async function eraseAccountData({ tokenStorage, fileSharing }: Services):
     if (mutation.state.status !== "pending") mutationCache.remove(mutation);
   }
   await Promise.all([
-    tokenStorage.clear(),
+    services.tokenStorage.clear(),
     eraseOfflineCache(),
-    fileSharing.clearFiles(),
+    services.fileSharing.clearFiles(),
+    services.system.dismissNotifications(),
     Image.clearDiskCache(),
     Image.clearMemoryCache(),
   ]);
 }
 
 export async function restoreSession(services: Services): Promise<void> {
+  await restoreSignedOutTokens(services.tokenStorage);
   const token = await services.tokenStorage.load();
   if (token === null) return eraseOfflineCache();
   await restoreOfflineCache();
@@ -51,8 +50,9 @@ export function endSession(): void {
   useSessionTokenStore.setState({ token: null, wasRejected: false });
 }
 
-/** Ends the session here even when the server cannot be reached to end it there. */
-export async function signOut(): Promise<void> {
-  void Promise.allSettled([logOut({ headers: getAuthorizationHeaders() })]);
+/** Ends the current session, if any: on the device at once, and on the server when it answers. */
+export function signOut({ tokenStorage }: Services): void {
+  const { token } = useSessionTokenStore.getState();
+  if (token) void revokeSession(tokenStorage, token);
   endSession();
 }

@@ -6,6 +6,7 @@ import { persistQueries } from "@/api/offlineCache";
 import { useSessionTokenStore } from "@/api/sessionToken";
 import { useServices } from "@/services";
 import { eraseAccountData, restoreSession } from "./sessionLifecycle";
+import { useRevocationRetry } from "./sessionRevocation";
 
 /** Starts the API layer, and returns true once the stored session and its cache are loaded. */
 export function useSessionRestore(): boolean {
@@ -30,6 +31,7 @@ export function useSessionRestore(): boolean {
   }, [services]);
 
   useEffect(() => (isSignedIn ? persistQueries() : undefined), [isSignedIn]);
+  useRevocationRetry(isRestored);
 
   return isRestored;
 }

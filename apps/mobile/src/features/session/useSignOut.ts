@@ -1,6 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
+import { useServices } from "@/services";
 import { signOut } from "./sessionLifecycle";
 
 export function useSignOut() {
-  return useMutation({ mutationFn: signOut });
+  const services = useServices();
+  return useMutation({ mutationFn: async () => signOut(services) });
 }

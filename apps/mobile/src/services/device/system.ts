@@ -15,4 +15,5 @@ export const system: SystemService = {
     const { status } = await Notifications.getPermissionsAsync();
     return status === Notifications.PermissionStatus.DENIED;
   },
+  dismissNotifications: () => Notifications.dismissAllNotificationsAsync(),
 };

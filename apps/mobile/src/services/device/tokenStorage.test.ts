@@ -16,7 +16,9 @@ test("loads the saved token", async () => {
   expect(await tokenStorage.load()).toBe("token-1");
 });
 
-test("keeps the token out of AsyncStorage", async () => {
+test("keeps tokens out of AsyncStorage", async () => {
+  await tokenStorage.saveSignedOutTokens(["token-1"]);
+
   const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
 
   expect(JSON.stringify(entries)).not.toContain("token-1");
@@ -32,4 +34,12 @@ test("loads nothing after clearing", async () => {
   await tokenStorage.clear();
 
   expect(await tokenStorage.load()).toBeNull();
+});
+
+test("keeps signed-out tokens when the session token is cleared", async () => {
+  await tokenStorage.saveSignedOutTokens(["token-0", "token-1"]);
+
+  await tokenStorage.clear();
+
+  expect(await tokenStorage.loadSignedOutTokens()).toEqual(["token-0", "token-1"]);
 });

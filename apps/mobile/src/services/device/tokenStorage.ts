@@ -3,6 +3,7 @@ import * as SecureStore from "expo-secure-store";
 import type { TokenStorage } from "../types";
 
 const TOKEN_KEY = "parakh.sessionToken";
+const SIGNED_OUT_TOKENS_KEY = "parakh.signedOutTokens";
 // The iOS keychain outlives an uninstall and AsyncStorage does not, so a token with no marker
 // belongs to an earlier installation.
 const INSTALL_MARKER_KEY = "parakh.installMarker";
@@ -18,4 +19,10 @@ export const tokenStorage: TokenStorage = {
     await AsyncStorage.setItem(INSTALL_MARKER_KEY, "true");
   },
   clear: () => SecureStore.deleteItemAsync(TOKEN_KEY),
+  async loadSignedOutTokens() {
+    return JSON.parse((await SecureStore.getItemAsync(SIGNED_OUT_TOKENS_KEY)) ?? "[]");
+  },
+  async saveSignedOutTokens(tokens) {
+    await SecureStore.setItemAsync(SIGNED_OUT_TOKENS_KEY, JSON.stringify(tokens));
+  },
 };

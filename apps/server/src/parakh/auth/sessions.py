@@ -79,8 +79,12 @@ def set_push_token(
             .where(UserSession.push_token == push_token, UserSession.id != user_session.id)
             .values(push_token=None, push_platform=None)
         )
-    user_session.push_token = push_token
-    user_session.push_platform = push_platform if push_token else None
+    # A statement, because flushing the object would raise if a sign-out had just deleted its row.
+    session.execute(
+        update(UserSession)
+        .where(UserSession.id == user_session.id)
+        .values(push_token=push_token, push_platform=push_platform if push_token else None)
+    )
 
 
 def _load_signing_key() -> jwt.Key:
