@@ -1,6 +1,7 @@
 import type { APIRequestContext, Page } from "@playwright/test";
 import { type Account, expect, openApp, readJson, test, waitForEmail } from "./support";
 import { postReport } from "./support/alerts";
+import { followLink } from "./support/links";
 
 const DESCRIPTION = "The cap has no seal.";
 
@@ -112,4 +113,14 @@ test("with permission denied, Alerts shows the prompt and the member is emailed"
 
   const email = await waitForEmail(admin.email, /Counterfeit reported in Bengaluru/);
   expect(email.text).toContain("Karnataka · South");
+});
+
+test("an email's button opens its report", async ({ page, admin, consumerApi }) => {
+  await postKarnatakaReport(consumerApi);
+  const email = await waitForEmail(admin.email, /Counterfeit reported in Bengaluru/);
+  await openApp(page, admin);
+
+  await followLink(page, email.text.match(/Open the report: (\S+)/)?.[1] ?? "");
+
+  await expect(page.getByText(DESCRIPTION)).toBeVisible();
 });

@@ -1,3 +1,5 @@
+import pytest
+
 from harness.inbox import get_text_body
 from parakh.notifications.backlog import MAX_LISTED_COUNT
 from parakh.notifications.models import NotificationKind
@@ -12,6 +14,22 @@ def test_first_report_is_emailed_at_once(inbox, admin, notify):
     notify()
 
     assert list_subjects(inbox, admin) == ["Counterfeit reported in Pune · Kesari Herbals"]
+
+
+@pytest.mark.parametrize(
+    ("kind", "screen_path"),
+    [(NotificationKind.ALERT, "alerts/a1"), (NotificationKind.HOTSPOT, "hotspots/a1")],
+)
+def test_button_opens_the_notified_record(inbox, admin, notify, kind, screen_path):
+    notify(kind=kind, target_id="a1")
+
+    assert f'/auth/magic/open#screen={screen_path}"' in get_text_body(inbox.messages[0], "html")
+
+
+def test_button_of_a_summary_opens_alerts(inbox, admin, notify):
+    notify(2)
+
+    assert '/auth/magic/open#screen=alerts"' in get_text_body(inbox.messages[0], "html")
 
 
 def test_member_with_a_token_is_emailed_without_a_gateway(inbox, admin, register_phone, notify):

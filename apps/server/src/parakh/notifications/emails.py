@@ -12,13 +12,19 @@ from parakh.core.config import build_public_url
 from parakh.core.mail import MailError, RecipientsRefusedError, send_email
 from parakh.members.models import Member
 from parakh.notifications.backlog import Backlog, clear_backlog, find_backlog
-from parakh.notifications.models import Delivery, EmailThrottle
+from parakh.notifications.models import Delivery, EmailThrottle, NotificationKind
 
 logger = logging.getLogger(__name__)
 
 EMAIL_INTERVAL = timedelta(minutes=15)
 # A refusal can be temporary, as with greylisting or a full mailbox.
 REFUSAL_RETRY_PERIOD = timedelta(days=3)
+
+_SCREEN_PATHS = {NotificationKind.ALERT: "alerts", NotificationKind.HOTSPOT: "hotspots"}
+_BUTTON_LABELS = {
+    NotificationKind.ALERT: "Open the report",
+    NotificationKind.HOTSPOT: "Open the hotspot",
+}
 
 
 def email_backlog(session: Session, *, member: Member) -> None:
@@ -49,7 +55,13 @@ def email_backlog(session: Session, *, member: Member) -> None:
 
 
 def _send_backlog_email(member: Member, backlog: Backlog) -> None:
-    heading = backlog.newest[0].title if len(backlog.newest) == 1 else backlog.summary
+    if len(backlog.newest) == 1:
+        [delivery] = backlog.newest
+        heading, button_label = delivery.title, _BUTTON_LABELS[delivery.kind]
+        screen_path = f"{_SCREEN_PATHS[delivery.kind]}/{delivery.target_id}"
+    else:
+        heading, button_label = backlog.summary, "Open Alerts"
+        screen_path = _SCREEN_PATHS[NotificationKind.ALERT]
     send_email(
         recipients=[member.email],
         subject=f"{heading} · {member.brand.name}",
@@ -59,6 +71,7 @@ def _send_backlog_email(member: Member, backlog: Backlog) -> None:
             "backlog": backlog,
             "brand_name": member.brand.name,
             "interval_minutes": EMAIL_INTERVAL // timedelta(minutes=1),
-            "url": build_public_url(LANDING_PAGE_PATH),
+            "button_label": button_label,
+            "url": build_public_url(f"{LANDING_PAGE_PATH}#screen={screen_path}"),
         },
     )

@@ -24,12 +24,16 @@
     <h1>Continue in the app</h1>
     <p>Tap the button on the phone where Parakh is installed.</p>
     <a id="open-app" href="parakh://">Open Parakh</a>
-    <small>Nothing happened? Copy this page’s address and paste it into the app’s sign-in screen.</small>
+    <small id="paste-hint" hidden>Nothing happened? Copy this page’s address and paste it into the app’s sign-in screen.</small>
   </main>
   <script>
-    const token = new URLSearchParams(location.hash.slice(1)).get("token");
+    const { token, screen: screenPath = "" } = Object.fromEntries(new URLSearchParams(location.hash.slice(1)));
+    const button = document.getElementById("open-app");
     if (token) {
-      document.getElementById("open-app").href = `parakh://auth/magic?token=${encodeURIComponent(token)}`;
+      button.href = `parakh://auth/magic?token=${encodeURIComponent(token)}`;
+      document.getElementById("paste-hint").hidden = false;
+    } else if (/^(alerts|hotspots)(\/[\w-]+)?$/.test(screenPath)) {
+      button.href = `parakh://${screenPath}`;
     }
   </script>
 </body>

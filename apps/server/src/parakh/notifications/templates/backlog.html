@@ -14,7 +14,7 @@
 {% if backlog.unlisted_count %}
 <p style="margin:0;padding:12px 0;border-top:1px solid #DDE2E6">And {{ backlog.unlisted_count | format_count }} more in the app.</p>
 {% endif %}
-{{ render_button("Open Parakh", url) }}
+{{ render_button(button_label, url) }}
 {% endblock %}
 {% block footer %}
 You get this email because push notifications for {{ brand_name }} can’t reach your phone. We send at most one every {{ interval_minutes }} minutes. To stop them, turn off notifications in the app’s Settings.

@@ -1,0 +1,1 @@
+export { handleIncomingLink as redirectSystemPath } from "@/features/navigation/incomingLinks";
