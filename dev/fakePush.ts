@@ -7,8 +7,8 @@ type Payload = { title: string; message: string; data: { body: Record<string, un
 type Listener = (message: PushMessage) => void;
 
 type FakePushOptions = {
-  /** The gateway of scripts/pushGateway.ts. Without one there is no token, and the server emails. */
-  gatewayUrl?: string;
+  /** The gateway of scripts/pushGateway.ts. */
+  gatewayUrl: string;
   isPermissionDenied?: boolean;
   /** The payload of a notification whose tap started the app. */
   launchPayload?: Payload;
@@ -24,11 +24,24 @@ export function createFakePush({ gatewayUrl, isPermissionDenied, launchPayload }
   const openListeners = new Set<Listener>();
   const receivedMessages: PushMessage[] = [];
   let unhandledTap = launchPayload && toPushMessage(launchPayload);
-  let gatewayEvents: EventSource | undefined;
+  let registration: Promise<string | null> | undefined;
 
   function receiveMessage(message: PushMessage): void {
     receivedMessages.push(message);
     for (const listener of receiveListeners) listener(message);
+  }
+
+  /** Resolves to the token, or to null when the gateway does not answer; the server then emails. */
+  function connectToGateway(): Promise<string | null> {
+    return new Promise((resolve) => {
+      const socket = new WebSocket(`${gatewayUrl.replace(/^http/, "ws")}/devices/${token}`);
+      socket.onopen = () => resolve(token);
+      socket.onmessage = ({ data }) => receiveMessage(toPushMessage(JSON.parse(data)));
+      socket.onclose = () => {
+        registration = undefined;
+        resolve(null);
+      };
+    });
   }
 
   function tapLastMessage(): void {
@@ -50,10 +63,9 @@ export function createFakePush({ gatewayUrl, isPermissionDenied, launchPayload }
 
   const service: PushService = {
     async register() {
-      if (isPermissionDenied || !gatewayUrl) return null;
-      gatewayEvents ??= new EventSource(`${gatewayUrl}/devices/${token}`);
-      gatewayEvents.onmessage = ({ data }) => receiveMessage(toPushMessage(JSON.parse(data)));
-      return token;
+      if (isPermissionDenied) return null;
+      registration ??= connectToGateway();
+      return registration;
     },
     onReceive(listener) {
       receiveListeners.add(listener);

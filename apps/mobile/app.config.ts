@@ -4,6 +4,12 @@ const APPLICATION_ID = "com.parakh.app";
 const PAGE_COLOR = "#0C0E10";
 const ACCENT_COLOR = "#14C4A6";
 
+// Release builds refuse plain HTTP, so such an app would install and never reach its server.
+const apiUrl = process.env.API_URL?.replace(/\/+$/, "");
+if (!apiUrl?.startsWith("https://")) {
+  throw new Error("API_URL must be the API's HTTPS address, such as https://parakh.example.com");
+}
+
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
 
@@ -37,7 +43,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    "expo-router",
+    ["expo-router", { sitemap: false }],
     "expo-font",
     "@react-native-community/datetimepicker",
     ["expo-secure-store", { faceIDPermission: false }],
@@ -60,7 +66,7 @@ const config: ExpoConfig = {
     ["react-native-maps", { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
   ],
   extra: {
-    apiUrl: process.env.API_URL,
+    apiUrl,
     hasGoogleMapsApiKey: {
       android: Boolean(androidGoogleMapsApiKey),
       ios: Boolean(iosGoogleMapsApiKey),

@@ -1,8 +1,9 @@
 import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
 import { App } from "@/App";
-import { readAppConfig } from "@/services/device/appConfig";
 import { createDeviceServices } from "@/services/device/createDeviceServices";
 
-const services = createDeviceServices(readAppConfig());
+// app.config.ts has validated the address at build time.
+const services = createDeviceServices({ apiUrl: Constants.expoConfig?.extra?.apiUrl });
 
 registerRootComponent(() => <App services={services} />);

@@ -1,6 +1,5 @@
-import Constants from "expo-constants";
 import type { Services } from "@/services";
-import { getDevApiUrl } from "../devApiUrl";
+import { getDevApiUrl, getDevGatewayUrl } from "../devUrls";
 import { createFakePush } from "../fakePush";
 import { datePicker } from "./datePicker";
 import { filePicker, fileSharing } from "./files";
@@ -9,10 +8,9 @@ import { copiedTexts, openedUrls, system } from "./system";
 
 /** A stand-in for every device service. Tests and the console reach them through `parakhDev`. */
 export function createBrowserServices(): Services {
-  const gatewayPort = Constants.expoConfig?.extra?.pushGatewayPort;
   const launchPayload = readOverride("launchPayload");
   const fakePush = createFakePush({
-    gatewayUrl: readOverride("pushGatewayUrl") ?? `http://127.0.0.1:${gatewayPort}`,
+    gatewayUrl: readOverride("pushGatewayUrl") ?? getDevGatewayUrl(location.hostname),
     isPermissionDenied: readOverride("pushPermission") === "denied",
     launchPayload: launchPayload ? JSON.parse(launchPayload) : undefined,
   });

@@ -62,7 +62,7 @@ function runProcesses(): Promise<unknown> {
 async function main(): Promise<void> {
   await prepareDatabase();
   await startInbox(ports.smtp, ports.inbox);
-  await startPushGateway(ports.pushGateway);
+  await startPushGateway(ports.pushGateway, "0.0.0.0");
   printAddresses();
   await runProcesses();
 }

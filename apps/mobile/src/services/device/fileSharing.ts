@@ -14,7 +14,7 @@ function createDestination(fileName: string): File {
   const directory = getShareDirectory();
   directory.create({ idempotent: true });
   // Users name the files, so a name may hold a path separator or a URI delimiter.
-  return new File(directory, fileName.replace(/[/\\:*?"<>|#%[\]]/g, "_"));
+  return new File(directory, fileName.replace(/[/\\:*?"<>|#%^[\]]/g, "_"));
 }
 
 export const fileSharing: FileSharing = {
