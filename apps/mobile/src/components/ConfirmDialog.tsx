@@ -76,7 +76,11 @@ function DialogPanel({
       pointerEvents="box-none"
       style={[styles.container, { paddingTop: insets.top }]}
     >
-      <Animated.View role="dialog" aria-label={title} style={[styles.panel, animatedStyle]}>
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        style={[styles.panel, { marginBottom: insets.bottom + spacing.lg }, animatedStyle]}
+      >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Text role="heading" variant="heading">
             {title}
@@ -128,7 +132,7 @@ const styles = StyleSheet.create({
     width: "100%",
     maxWidth: MAX_WIDTH,
     gap: spacing.xl,
-    marginVertical: spacing.lg,
+    marginTop: spacing.lg,
     padding: spacing.lg + spacing.xs,
     borderRadius: radii.xl,
     borderWidth: sizes.border,

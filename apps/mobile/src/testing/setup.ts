@@ -22,3 +22,15 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
 }));
+
+// FlashList sets state one frame after its first layout, which would fall outside `act`.
+jest.mock("@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks", () => {
+  const scheduler = { requestAnimationFrame: (callback: () => void) => callback() };
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks"),
+    useUnmountAwareAnimationFrame: () => scheduler,
+  };
+});
+
+// The app loads its fonts before the first screen, so an icon never waits for one.
+jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));

@@ -17,16 +17,16 @@ export function useDismissGesture(direction: "down" | "left", onDismiss: () => v
     ? Gesture.Pan().activeOffsetY(ACTIVATION_DISTANCE)
     : Gesture.Pan().activeOffsetX(-ACTIVATION_DISTANCE);
   const gesture = pan
+    .withTestId(`dismiss-${direction}`)
     .onUpdate((event) => {
       "worklet";
       dragDistance.set(Math.max(isDown ? event.translationY : -event.translationX, 0));
     })
-    .onEnd((event) => {
+    .onEnd((event, isCompleted) => {
       "worklet";
       const velocity = isDown ? event.velocityY : -event.velocityX;
-      if (dragDistance.get() + velocity * PROJECTION_SECONDS > DISMISS_DISTANCE) {
-        scheduleOnRN(onDismiss);
-      }
+      const projectedDistance = dragDistance.get() + velocity * PROJECTION_SECONDS;
+      if (isCompleted && projectedDistance > DISMISS_DISTANCE) scheduleOnRN(onDismiss);
       // Springs back in either case, because the owner may refuse to close.
       dragDistance.set(withSpring(0, SPRING));
     });
