@@ -1,5 +1,5 @@
 import type { APIRequestContext, Page } from "@playwright/test";
-import { expect, openApp, readJson, test } from "./support";
+import { expect, interceptApi, openApp, readJson, test } from "./support";
 import { confirmDialog } from "./support/locators";
 import { chooseImage, createOffer, fillOfferForm, OFFER, pickDate } from "./support/offers";
 
@@ -39,6 +39,26 @@ test("check 10: an offer with a past start goes live, and withdrawing hides it",
   await page.getByRole("button", { name: "Back" }).click();
   await expect(page.getByRole("button", { name: OFFER.title })).toContainText("Withdrawn");
 });
+
+for (const pathPattern of [/^\/offers$/, /\/publish$/]) {
+  test(`a lost response to POST ${pathPattern} publishes one offer`, async ({ page, admin }) => {
+    await openApp(page, admin, "/offers/new");
+    await fillOfferForm(page);
+    let isResponseLost = false;
+    await interceptApi(page, pathPattern, async (route, request) => {
+      if (isResponseLost || request.method() !== "POST") return route.continue();
+      isResponseLost = true;
+      await route.fetch();
+      await route.abort();
+    });
+
+    await pressAndConfirm(page, "Publish");
+
+    await expect(page.getByText("Consumers can see this now")).toBeVisible();
+    expect(isResponseLost).toBe(true);
+    expect(await readJson(admin.api.get("/offers"))).toMatchObject({ items: [{ status: "live" }] });
+  });
+}
 
 test("an offer with an image reaches only its zone", async ({
   page,

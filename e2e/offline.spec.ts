@@ -1,4 +1,4 @@
-import { disconnectApi, expect, getInstallation, openApp, test } from "./support";
+import { disconnectApi, expect, getInstallation, interceptApi, openApp, test } from "./support";
 import { CONSUMER, createConsumer } from "./support/consumers";
 import { importFile, readWorkbook } from "./support/files";
 import { getButton } from "./support/locators";
@@ -52,4 +52,27 @@ test("a form keeps its input while offline and saves on reconnection", async ({ 
   await getButton(page, "Save").click({ timeout: 60_000 });
 
   await expect(page.getByRole("heading", { name: CONSUMER.name })).toBeVisible();
+});
+
+test("an offer's image loads on reconnection and then stays offline", async ({ page, demo }) => {
+  const loadedImages = page.locator("img[src^='blob:']").filter({ visible: true });
+  await interceptApi(page, /^\/offer-images/, (route) => route.abort());
+  await openApp(page, demo.admin, "/offers");
+  const offerCard = page.getByRole("button", { name: "Festive hair care week" });
+  await expect(offerCard).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(page.getByText("You’re offline").last()).toBeVisible();
+
+  // Playwright disables the browser's cache while any route is set.
+  await page.unrouteAll();
+  await page.context().setOffline(false);
+  await expect(offerCard.locator(loadedImages)).toHaveCount(1);
+  await offerCard.click();
+  await expect(page.getByText("Consumers can see this now")).toBeVisible();
+  await getButton(page, "Back").click();
+
+  await page.context().setOffline(true);
+  await offerCard.click();
+  await expect(page.getByText("Consumers can see this now")).toBeVisible();
+  await expect(loadedImages).toHaveCount(1);
 });

@@ -4,9 +4,10 @@ from datetime import date, timedelta
 from itertools import product
 from random import Random
 
+from sqlalchemy import update
 from sqlalchemy.orm import Session
 
-from parakh.consumers.models import Consumer
+from parakh.consumers.models import ConsentChange, Consumer
 from parakh.consumers.occasions import get_celebration_date
 from parakh.consumers.schemas import ConsumerChanges, ConsumerInput
 from parakh.consumers.service import create_consumer, sync_consumer
@@ -51,7 +52,7 @@ def seed_consumers(session: Session, demo: Demo) -> None:
         consumer = sync_consumer(
             session, brand_id=demo.brand.id, external_id=external_id, changes=changes
         )
-        _backdate_consumer(demo.random, consumer)
+        _backdate_consumer(session, demo.random, consumer)
     for fields in _list_manual_consumers():
         create_consumer(session, brand_id=demo.brand.id, fields=fields)
 
@@ -101,7 +102,9 @@ def _get_past_date(year_count: int, days_from_today: int) -> date:
     return get_celebration_date(day, year=day.year - year_count)
 
 
-def _backdate_consumer(random: Random, consumer: Consumer) -> None:
+def _backdate_consumer(session: Session, random: Random, consumer: Consumer) -> None:
     consumer.created_at = get_current_time() - timedelta(days=random.uniform(200, 500))
     if consumer.consent:
         consumer.consent_changed_at = consumer.created_at
+        history = update(ConsentChange).filter_by(consumer_id=consumer.id)
+        session.execute(history.values(changed_at=consumer.created_at))

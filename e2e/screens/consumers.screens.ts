@@ -22,6 +22,9 @@ test("consumers of the demo brand", async ({ page, demo }) => {
   await page.getByRole("searchbox").fill("Rohit Sharma");
   await page.getByRole("button", { name: "Rohit Sharma" }).click();
   await captureScreen(page, "consumers-detail");
+  await page.getByRole("button", { name: "to promotions" }).click();
+  await captureScreen(page, "consumers-consent-history");
+  await getButton(page, "Close").last().click();
   await page.mouse.move(160, 300);
   await page.mouse.wheel(0, 2000);
   await captureScreen(page, "consumers-detail-reports");
@@ -32,6 +35,15 @@ test("consumers of the demo brand", async ({ page, demo }) => {
   await captureScreen(page, "consumers-edit");
   await page.getByRole("button", { name: /^State/ }).click();
   await captureScreen(page, "consumers-state-picker");
+});
+
+test("searching consumers offline", async ({ page, demo }) => {
+  await openApp(page, demo.admin, "/consumers");
+  await expect(page.getByText("Aarav Gupta")).toBeVisible();
+  await disconnectApi(page);
+  await page.getByRole("searchbox").fill("kanpur");
+  await expect(page.getByText("saved on this phone")).toBeVisible();
+  await captureScreen(page, "consumers-offline-search");
 });
 
 test("consumers without data", async ({ page, admin }) => {

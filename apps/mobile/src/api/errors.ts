@@ -40,6 +40,11 @@ export function isNotFound(error: unknown): boolean {
   return getApiError(error)?.status === 404;
 }
 
+/** For `.catch` on a deletion, whose goal is met if the record is already gone. */
+export function ignoreNotFound(error: unknown): void {
+  if (!isNotFound(error)) throw error;
+}
+
 export function isCancellation(error: unknown): boolean {
   return isCancel(error);
 }

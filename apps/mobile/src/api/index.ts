@@ -9,6 +9,7 @@ export {
   type ErrorMessages,
   getApiError,
   getErrorMessage,
+  ignoreNotFound,
   isCancellation,
   isNotFound,
   isUnreachableError,

@@ -1,4 +1,4 @@
-"""Consumers, and the index that searches them."""
+"""Consumers, the index that searches them, and their consent history."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -83,7 +83,23 @@ def upgrade() -> None:
         postgresql_with={"fastupdate": "off"},
     )
 
+    op.create_table(
+        "consent_changes",
+        sa.Column("id", sa.Uuid(), primary_key=True),
+        sa.Column(
+            "consumer_id",
+            sa.Uuid(),
+            sa.ForeignKey("consumers.id", ondelete="CASCADE"),
+            nullable=False,
+        ),
+        sa.Column("consent", sa.Boolean(), nullable=False),
+        sa.Column("source", sa.String(32), nullable=False),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+    )
+    op.create_index("ix_consent_changes_consumer_id", "consent_changes", ["consumer_id"])
+
 
 def downgrade() -> None:
+    op.drop_table("consent_changes")
     op.drop_table("consumers")
     op.execute("DROP FUNCTION get_search_ngrams")

@@ -25,6 +25,7 @@ def upgrade() -> None:
         sa.Column(
             "brand_id", sa.Uuid, sa.ForeignKey("brands.id", ondelete="CASCADE"), nullable=False
         ),
+        sa.Column("client_id", sa.Text),
         sa.Column("title", sa.Text, nullable=False),
         sa.Column("description", sa.Text, nullable=False),
         sa.Column("discount_text", sa.Text, nullable=False),
@@ -40,6 +41,7 @@ def upgrade() -> None:
         sa.Column("withdrawn_at", sa.DateTime(timezone=True)),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("ends_at > starts_at", name="ends_after_start"),
+        sa.UniqueConstraint("brand_id", "client_id"),
     )
     op.create_index("ix_offers_brand_id_ends_at", "offers", ["brand_id", "ends_at"])
     op.create_index("ix_offers_image_id", "offers", ["image_id"])

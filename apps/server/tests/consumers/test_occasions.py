@@ -7,6 +7,7 @@ from hypothesis import HealthCheck, example, given, settings
 from hypothesis import strategies as st
 from sqlalchemy import delete
 
+from parakh.consumers import search
 from parakh.consumers.models import Consumer
 from parakh.consumers.occasions import get_next_celebration_date, list_upcoming_occasions
 from tests.consumers.pages import list_all_consumers, list_names
@@ -103,7 +104,11 @@ def test_filter_lists_consumer_without_consent_as_not_greetable(session, brand, 
     assert item["canGreet"] is False
 
 
-def test_filter_combines_with_search(session, brand, list_consumers_on):
+@pytest.mark.parametrize("max_candidate_count", [search.MAX_CANDIDATE_COUNT, 1])
+def test_filter_combines_with_search(
+    session, brand, list_consumers_on, monkeypatch, max_candidate_count
+):
+    monkeypatch.setattr(search, "MAX_CANDIDATE_COUNT", max_candidate_count)
     create_consumer(session, brand, name="Asha", city="Pune", birthday=date(1990, 7, 2))
     create_consumer(session, brand, name="Bala", city="Agra", birthday=date(1990, 7, 2))
     create_consumer(session, brand, name="Dev", city="Pune", birthday=date(1990, 9, 2))

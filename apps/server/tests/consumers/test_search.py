@@ -1,5 +1,6 @@
 import json
 from base64 import urlsafe_b64encode
+from unicodedata import normalize
 from uuid import uuid4
 
 import pytest
@@ -124,3 +125,10 @@ def test_altered_cursor_is_refused(admin_client, filters, position):
     response = admin_client.get("/consumers", params=filters | {"cursor": cursor})
 
     assert response.json()["code"] == "invalid_cursor"
+
+
+@pytest.mark.parametrize(("stored_form", "typed_form"), [("NFC", "NFD"), ("NFD", "NFC")])
+def test_search_matches_either_unicode_form(admin_client, stored_form, typed_form):
+    admin_client.post("/consumers", json={"name": normalize(stored_form, "பொன்னி")})
+
+    assert list_names(admin_client, search=normalize(typed_form, "பொன்")) == ["பொன்னி"]

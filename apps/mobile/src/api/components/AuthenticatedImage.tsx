@@ -1,5 +1,6 @@
 import { Image, type ImageProps } from "expo-image";
-import { useMemo } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
+import { useIsOffline } from "../connectivity";
 import { getApiUrl } from "../httpClient";
 import { toAuthorizationHeaders, useSessionTokenStore } from "../sessionToken";
 
@@ -14,7 +15,28 @@ export function AuthenticatedImage({ path, ...imageProps }: AuthenticatedImagePr
     () => ({ uri: getApiUrl(path), headers: toAuthorizationHeaders(token) }),
     [path, token],
   );
+  const isOffline = useIsOffline();
+  const hasFailed = useRef(false);
+  const [retryCount, setRetryCount] = useState(0);
+
+  // expo-image never retries a source, so a failed image is remounted on reconnection.
+  useEffect(() => {
+    if (isOffline || !hasFailed.current) return;
+    hasFailed.current = false;
+    setRetryCount((count) => count + 1);
+  }, [isOffline]);
+
   return (
-    <Image recyclingKey={path} transition={FADE_DURATION_MS} {...imageProps} source={source} />
+    <Image
+      key={retryCount}
+      recyclingKey={path}
+      transition={FADE_DURATION_MS}
+      {...imageProps}
+      source={source}
+      onError={(event) => {
+        hasFailed.current = true;
+        imageProps.onError?.(event);
+      }}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import type { ConsumerResponse, OccasionResponse } from "@/api/generated";
 import type { IconName } from "@/components";
-import { formatDayDistance, formatShortDate } from "@/lib/dates";
+import { formatDayDistance } from "@/lib/dates";
 import { joinFacts } from "@/lib/text";
 import { formatZone } from "@/lib/zones";
 
@@ -21,11 +21,4 @@ export function formatPhone(phone: string): string {
 
 export function formatConsumerLocation({ city, state, zone }: ConsumerResponse): string {
   return joinFacts(city ?? state, zone && `${formatZone(zone)} zone`);
-}
-
-export function formatConsentChange(consumer: ConsumerResponse): string {
-  if (!consumer.consentChangedAt) return "Never given";
-  const change = consumer.consent ? "Given" : "Withdrawn";
-  const source = consumer.consentSource === "manual" ? "Recorded by an admin" : "Consumer app";
-  return joinFacts(`${change} on ${formatShortDate(consumer.consentChangedAt)}`, source);
 }

@@ -1,11 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useState } from "react";
-import { useIsOffline } from "@/api";
+import { ignoreNotFound, useIsOffline } from "@/api";
 import { deleteOffer, type OfferResponse, publishOffer, withdrawOffer } from "@/api/generated";
 import { Button, ConfirmDialog, showToast } from "@/components";
 import { showOfferError } from "./offerErrors";
-import { cacheOffer, invalidateOffers } from "./offerQueries";
+import { cacheOffer, forgetOffer, invalidateOffers, shouldRetryWrite } from "./offerQueries";
 import { isPublished } from "./offerStatus";
 import { SAVED_MESSAGES } from "./offerText";
 import { PublishDialog } from "./PublishDialog";
@@ -15,7 +15,7 @@ type Command = "publish" | "withdraw" | "delete";
 async function runCommand(command: Command, offerId: string): Promise<OfferResponse | null> {
   const request = { path: { offer_id: offerId } };
   if (command === "delete") {
-    await deleteOffer(request);
+    await deleteOffer(request).catch(ignoreNotFound);
     return null;
   }
   const { data } = await (command === "publish" ? publishOffer(request) : withdrawOffer(request));
@@ -28,6 +28,7 @@ export function OfferActions({ offer }: { offer: OfferResponse }) {
   const [pendingCommand, setPendingCommand] = useState<Command | null>(null);
   const mutation = useMutation({
     mutationFn: (command: Command) => runCommand(command, offer.id),
+    retry: shouldRetryWrite,
     onSuccess(changedOffer) {
       if (changedOffer) {
         cacheOffer(changedOffer);
@@ -35,7 +36,7 @@ export function OfferActions({ offer }: { offer: OfferResponse }) {
         return;
       }
       router.back();
-      invalidateOffers();
+      forgetOffer(offer.id);
       showToast({ message: "Draft deleted" });
     },
     onError(error) {

@@ -49,7 +49,7 @@ export function OfferDetailScreen() {
       }
       {...pullToRefresh}
     >
-      <QueryView query={query} skeleton={<OfferSkeleton />} errorTitle="This offer didn’t load">
+      <QueryView query={query} skeleton={<OfferSkeleton />} errorTitle="Couldn’t load this offer">
         {(offer) => <OfferDetails offer={advanceOffer(offer, now)} now={now} />}
       </QueryView>
     </Screen>

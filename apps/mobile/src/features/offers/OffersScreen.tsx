@@ -70,7 +70,7 @@ export function OffersScreen() {
         renderItem={({ item }) => <OfferCard offer={item} now={now} />}
         skeleton={<OfferSkeleton cardCount={3} />}
         empty={emptyState}
-        errorTitle="Your offers didn’t load"
+        errorTitle="Couldn’t load your offers"
         contentContainerStyle={styles.list}
       />
     </Screen>

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { invalidateTags, queryClient } from "@/api";
+import { forgetQuery, invalidateTags, isUnreachableError, queryClient } from "@/api";
 import type { OfferResponse } from "@/api/generated";
 import {
   getOfferOptions,
@@ -20,6 +20,16 @@ export function invalidateOffers(): void {
 export function cacheOffer(offer: OfferResponse): void {
   queryClient.setQueryData(getOfferQueryKey({ path: { offer_id: offer.id } }), offer);
   invalidateOffers();
+}
+
+export function forgetOffer(offerId: string): void {
+  forgetQuery(getOfferQueryKey({ path: { offer_id: offerId } }));
+  invalidateOffers();
+}
+
+/** A write without a response may have succeeded. Offer writes are idempotent, so repeat it. */
+export function shouldRetryWrite(failureCount: number, error: unknown): boolean {
+  return failureCount === 0 && isUnreachableError(error);
 }
 
 export function useOffer(offerId: string) {

@@ -27,7 +27,8 @@ def list_consumers(
     search = Search.parse(session, brand_id=brand_id, text=search_text) if search_text else None
     ranking: Search | UpcomingOccasions | None = search
     if is_upcoming_only:
-        ranking = UpcomingOccasions(brand_id, today, search.build_condition() if search else true())
+        condition = search.build_filter(session) if search else true()
+        ranking = UpcomingOccasions(brand_id, today, condition)
 
     statement = select(Consumer).where(Consumer.brand_id == brand_id)
     order_by: list[SortKey] = [Consumer.name_key, Consumer.id]

@@ -1,10 +1,11 @@
 from datetime import date, datetime
 from enum import StrEnum
+from uuid import UUID
 
-from sqlalchemy import Computed, Index, SmallInteger, Text, UniqueConstraint, text
+from sqlalchemy import Computed, ForeignKey, Index, SmallInteger, Text, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from parakh.core.models import BrandRecord, CreationTime
+from parakh.core.models import BrandRecord, CreationTime, Record
 from parakh.zones.models import Zone
 
 
@@ -47,6 +48,7 @@ class Consumer(BrandRecord):
     birthday: Mapped[date | None]
     anniversary: Mapped[date | None]
     consent: Mapped[bool] = mapped_column(default=False)
+    # Copied from the latest `ConsentChange`, so that a list needs no join.
     consent_changed_at: Mapped[datetime | None]
     consent_source: Mapped[ConsumerSource | None]
     source: Mapped[ConsumerSource]
@@ -68,3 +70,14 @@ class Consumer(BrandRecord):
     anniversary_key: Mapped[int | None] = mapped_column(
         SmallInteger, _compute_month_day("anniversary")
     )
+
+
+class ConsentChange(Record):
+    __tablename__ = "consent_changes"
+
+    consumer_id: Mapped[UUID] = mapped_column(
+        ForeignKey("consumers.id", ondelete="CASCADE"), index=True
+    )
+    consent: Mapped[bool]
+    source: Mapped[ConsumerSource]
+    changed_at: Mapped[datetime]

@@ -3,8 +3,9 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from parakh.consumers import listing, service
+from parakh.consumers import consent, listing, service
 from parakh.consumers.schemas import (
+    ConsentChangeResponse,
     ConsumerChanges,
     ConsumerInput,
     ConsumerResponse,
@@ -60,6 +61,15 @@ def get_consumer(
 ) -> ConsumerResponse:
     consumer = service.get_consumer(session, brand_id=member.brand_id, consumer_id=consumer_id)
     return describe_consumer(consumer, today=get_india_today())
+
+
+@router.get("/{consumer_id}/consent-changes")
+def list_consent_changes(
+    consumer_id: UUID, member: CurrentMember, page: PageQuery, session: DatabaseSession
+) -> Page[ConsentChangeResponse]:
+    """Every grant and withdrawal of consent, newest first."""
+    consumer = service.get_consumer(session, brand_id=member.brand_id, consumer_id=consumer_id)
+    return consent.list_consent_changes(session, consumer, page=page)
 
 
 @router.patch("/{consumer_id}")

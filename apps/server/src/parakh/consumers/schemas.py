@@ -1,3 +1,4 @@
+import unicodedata
 from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
@@ -22,14 +23,15 @@ def _convert_blank_to_null(value: object) -> object:
     return None if isinstance(value, str) and not value.strip() else value
 
 
-def _collapse_whitespace(text: str) -> str:
-    return " ".join(text.split())
+def normalize_text(text: str) -> str:
+    """Collapse whitespace and apply NFC, as Indic keyboards encode some letters in two ways."""
+    return unicodedata.normalize("NFC", " ".join(text.split()))
 
 
 _BlankAsNull = BeforeValidator(_convert_blank_to_null)
 
 Name = Annotated[
-    str, StringConstraints(min_length=1, max_length=100), AfterValidator(_collapse_whitespace)
+    str, StringConstraints(min_length=1, max_length=100), AfterValidator(normalize_text)
 ]
 PhoneNumber = Annotated[str, StringConstraints(max_length=30), AfterValidator(normalize_phone)]
 PastDate = Annotated[CalendarDate, AfterValidator(_reject_future_date)]
@@ -90,6 +92,13 @@ class ConsumerResponse(Schema):
     @computed_field
     def can_greet(self) -> bool:
         return self.consent and not self.is_minor
+
+
+class ConsentChangeResponse(Schema):
+    id: UUID
+    consent: bool
+    source: ConsumerSource
+    changed_at: datetime
 
 
 class SyncedConsumer(Schema):

@@ -5,9 +5,9 @@ from uuid import UUID
 from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
+from parakh.consumers.consent import change_consent
 from parakh.consumers.models import Consumer, ConsumerSource
 from parakh.consumers.schemas import ConsumerChanges, ConsumerInput
-from parakh.core.clock import get_current_time
 from parakh.core.database import get_brand_record
 from parakh.core.errors import ConflictError, InvalidInputError
 from parakh.zones.states import find_state
@@ -112,18 +112,7 @@ def _save_fields(
     if "state" in fields.model_fields_set:
         state = find_state(fields.state)
         consumer.state, consumer.zone = (state.name, state.zone) if state else (fields.state, None)
-    if fields.consent is not None:
-        _change_consent(consumer, fields.consent, source)
     session.add(consumer)
     session.flush()
-
-
-def _change_consent(consumer: Consumer, consent: bool, source: ConsumerSource) -> None:
-    is_withdrawn_by_admin = (
-        not consumer.consent and consumer.consent_source == ConsumerSource.MANUAL
-    )
-    if consent == consumer.consent or (is_withdrawn_by_admin and source != ConsumerSource.MANUAL):
-        return
-    consumer.consent = consent
-    consumer.consent_changed_at = get_current_time()
-    consumer.consent_source = source
+    if fields.consent is not None:
+        change_consent(session, consumer, consent=fields.consent, source=source)

@@ -2,7 +2,16 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, DateTime, ForeignKey, Index, Text, bindparam, case
+from sqlalchemy import (
+    CheckConstraint,
+    DateTime,
+    ForeignKey,
+    Index,
+    Text,
+    UniqueConstraint,
+    bindparam,
+    case,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
@@ -34,9 +43,11 @@ class Offer(BrandRecord):
     __tablename__ = "offers"
     __table_args__ = (
         CheckConstraint("ends_at > starts_at", name="ends_after_start"),
+        UniqueConstraint("brand_id", "client_id"),
         Index(None, "brand_id", "ends_at"),
     )
 
+    client_id: Mapped[str | None]
     title: Mapped[str]
     description: Mapped[str]
     discount_text: Mapped[str]

@@ -9,7 +9,13 @@ from parakh.core.pagination import Page, PageQuery
 from parakh.members.dependencies import CurrentAdmin, CurrentMember
 from parakh.offers import images, queries, service
 from parakh.offers.models import Offer, OfferImage, OfferStatus
-from parakh.offers.schemas import OfferImageResponse, OfferInput, OfferResponse, OfferSummary
+from parakh.offers.schemas import (
+    NewOfferInput,
+    OfferImageResponse,
+    OfferInput,
+    OfferResponse,
+    OfferSummary,
+)
 from parakh.zones.models import Zone
 
 _MULTIPART_OVERHEAD_BYTES = 64 * 1024
@@ -47,7 +53,9 @@ def list_live_offers(
 
 
 @router.post("/offers", status_code=201)
-def create_offer(body: OfferInput, admin: CurrentAdmin, session: DatabaseSession) -> OfferResponse:
+def create_offer(
+    body: NewOfferInput, admin: CurrentAdmin, session: DatabaseSession
+) -> OfferResponse:
     offer = service.create_offer(session, brand_id=admin.brand_id, content=body)
     return OfferResponse.model_validate(offer)
 

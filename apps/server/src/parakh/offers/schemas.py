@@ -30,6 +30,15 @@ class OfferInput(RequestSchema):
         return [zone for zone in Zone if zone in zones]
 
 
+class NewOfferInput(OfferInput):
+    client_id: str | None = Field(
+        None,
+        min_length=1,
+        max_length=100,
+        description="Makes a retry safe: a repeated value updates the offer that it created.",
+    )
+
+
 class OfferContent(Schema):
     """The fields that both members and consumers see."""
 

@@ -3,6 +3,8 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from parakh.core.clock import get_current_time
@@ -11,22 +13,33 @@ from parakh.core.errors import ConflictError, InvalidInputError
 from parakh.core.events import EventType, publish_event
 from parakh.offers.images import lock_image
 from parakh.offers.models import Offer, OfferStatus
-from parakh.offers.schemas import OfferInput
+from parakh.offers.schemas import NewOfferInput, OfferInput
 
 
-def create_offer(session: Session, *, brand_id: UUID, content: OfferInput) -> Offer:
-    offer = Offer(brand_id=brand_id)
-    _set_content(session, offer, content)
-    session.add(offer)
-    return _save_offer(session, offer)
+def create_offer(session: Session, *, brand_id: UUID, content: NewOfferInput) -> Offer:
+    """Create a draft, or update the offer that has `content.client_id`."""
+    _lock_content_image(session, brand_id, content)
+    statement = insert(Offer).values(brand_id=brand_id, **content.model_dump())
+    if offer_id := session.scalar(statement.on_conflict_do_nothing().returning(Offer.id)):
+        return _save_offer(session, session.get_one(Offer, offer_id))
+    existing_id = session.scalars(
+        select(Offer.id).filter_by(brand_id=brand_id, client_id=content.client_id)
+    ).one()
+    return update_offer(session, brand_id=brand_id, offer_id=existing_id, content=content)
 
 
 def update_offer(session: Session, *, brand_id: UUID, offer_id: UUID, content: OfferInput) -> Offer:
+    """Edit a draft or a scheduled offer. Unchanged `content` is accepted in any status."""
     offer = _lock_offer(session, brand_id, offer_id)
+    changes = {name: value for name, value in content if value != getattr(offer, name)}
+    if not changes:
+        return offer
     _require_status(offer, "offer_not_editable", OfferStatus.DRAFT, OfferStatus.SCHEDULED)
     if offer.status == OfferStatus.SCHEDULED:
         _require_future_end(content.ends_at)
-    _set_content(session, offer, content)
+    _lock_content_image(session, brand_id, content)
+    for name, value in changes.items():
+        setattr(offer, name, value)
     return _save_offer(session, offer)
 
 
@@ -62,11 +75,9 @@ def _lock_offer(session: Session, brand_id: UUID, offer_id: UUID) -> Offer:
     return get_brand_record(session, Offer, brand_id=brand_id, record_id=offer_id, for_update=True)
 
 
-def _set_content(session: Session, offer: Offer, content: OfferInput) -> None:
+def _lock_content_image(session: Session, brand_id: UUID, content: OfferInput) -> None:
     if content.image_id:
-        lock_image(session, brand_id=offer.brand_id, image_id=content.image_id)
-    for field_name, value in content:
-        setattr(offer, field_name, value)
+        lock_image(session, brand_id=brand_id, image_id=content.image_id)
 
 
 def _save_offer(session: Session, offer: Offer) -> Offer:

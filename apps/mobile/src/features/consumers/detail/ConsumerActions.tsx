@@ -1,12 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useState } from "react";
-import { forgetQuery, getErrorMessage, invalidateTags, useIsOffline } from "@/api";
-import type { ConsumerResponse } from "@/api/generated";
-import {
-  deleteConsumerMutation,
-  getConsumerQueryKey,
-} from "@/api/generated/@tanstack/react-query.gen";
+import { forgetQuery, getErrorMessage, ignoreNotFound, invalidateTags, useIsOffline } from "@/api";
+import { type ConsumerResponse, deleteConsumer } from "@/api/generated";
+import { getConsumerQueryKey } from "@/api/generated/@tanstack/react-query.gen";
 import { Button, ConfirmDialog, showToast } from "@/components";
 
 export function ConsumerActions({ consumer }: { consumer: ConsumerResponse }) {
@@ -14,7 +11,7 @@ export function ConsumerActions({ consumer }: { consumer: ConsumerResponse }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const path = { consumer_id: consumer.id };
   const deletion = useMutation({
-    ...deleteConsumerMutation(),
+    mutationFn: () => deleteConsumer({ path }).catch(ignoreNotFound),
     onSuccess() {
       setIsConfirming(false);
       router.back();
@@ -56,7 +53,7 @@ export function ConsumerActions({ consumer }: { consumer: ConsumerResponse }) {
         isBusy={deletion.isPending}
         isDisabled={isOffline}
         error={deletion.error && getErrorMessage(deletion.error)}
-        onConfirm={() => deletion.mutate({ path })}
+        onConfirm={() => deletion.mutate()}
         onCancel={() => setIsConfirming(false)}
       />
     </>

@@ -1,14 +1,15 @@
 import type { ConsumerResponse } from "@/api/generated";
-import { Card, IconTile, KeyValueRow, ListRow, Notice, RowGroup, Text } from "@/components";
+import { Card, KeyValueRow, Notice, RowGroup, Text } from "@/components";
 import { formatDate } from "@/lib/dates";
 import { joinFacts } from "@/lib/text";
 import { formatZone } from "@/lib/zones";
-import { formatConsentChange, formatPhone } from "../consumerText";
+import { formatPhone } from "../consumerText";
+import { ConsentCard } from "./ConsentCard";
 
 const SOURCE_LABELS = { consumerApp: "Consumer app", manual: "By an admin" };
 
 export function ConsumerFacts({ consumer }: { consumer: ConsumerResponse }) {
-  const { phone, zone, birthday, anniversary, consent } = consumer;
+  const { phone, zone, birthday, anniversary } = consumer;
   const facts = {
     Email: consumer.email,
     Phone: phone && formatPhone(phone),
@@ -22,19 +23,7 @@ export function ConsumerFacts({ consumer }: { consumer: ConsumerResponse }) {
 
   return (
     <>
-      <Card padding="horizontal">
-        <ListRow
-          leading={
-            <IconTile
-              icon={consent ? "checkmark-circle-outline" : "close-circle-outline"}
-              tone={consent ? "accent" : "warning"}
-            />
-          }
-          title={consent ? "Consents to promotions" : "No consent to promotions"}
-          subtitle={formatConsentChange(consumer)}
-          subtitleLines={3}
-        />
-      </Card>
+      <ConsentCard consumer={consumer} />
       {consumer.isMinor && <Notice message="Under 18, so greetings and offers aren’t available." />}
       <Card padding="horizontal">
         <RowGroup>

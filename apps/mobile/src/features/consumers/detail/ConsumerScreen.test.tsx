@@ -39,6 +39,16 @@ test("consent is shown with its date and source", async () => {
   expect(screen.getByText("Given on 1 Apr 2024 · Consumer app")).toBeOnTheScreen();
 });
 
+test("the consent row opens every earlier change", async () => {
+  const change = { id: "h1", consent: false, source: "manual", changedAt: "2024-03-05T04:30:00Z" };
+  fakeApi.on("GET /consumers/c1/consent-changes", { items: [change], nextCursor: null });
+  await renderConsumer();
+
+  pressButton(/Consents to promotions/);
+
+  expect(await screen.findByText(/^5 Mar 2024.* · Recorded by an admin$/)).toBeOnTheScreen();
+});
+
 test.each([
   ["Call", "tel:+919876543210"],
   ["Email", "mailto:asha@example.com"],
@@ -102,8 +112,11 @@ test.each(["Edit", "Delete", "Greet"])("%s is disabled offline", async (name) =>
   expect(screen.getByRole("button", { name })).toBeDisabled();
 });
 
-test("a confirmed deletion returns to the list", async () => {
-  fakeApi.on("DELETE /consumers/c1", null);
+test.each([
+  ["a consumer", null],
+  ["an already deleted consumer", apiError(404, "not_found")],
+])("deleting %s returns to the list", async (_, response) => {
+  fakeApi.on("DELETE /consumers/c1", response);
   await renderConsumer();
 
   pressButton("Delete");

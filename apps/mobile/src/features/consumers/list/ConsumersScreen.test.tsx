@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import type { ConsumerResponse } from "@/api/generated";
-import { fakeApi, getPathname, renderScreen } from "@/testing";
+import { apiError, fakeApi, getPathname, renderScreen } from "@/testing";
 import { buildConsumer } from "../testData";
 import { ConsumersScreen } from "./ConsumersScreen";
 
@@ -75,4 +75,20 @@ test("adding is disabled offline", async () => {
   await renderScreen(<ConsumersScreen />, { isOffline: true });
 
   await waitFor(() => expect(screen.getByRole("button", { name: "Add consumer" })).toBeDisabled());
+});
+
+test("an offline search filters the saved consumers and says how many there are", async () => {
+  const items = [buildConsumer(), buildConsumer({ id: "c2", name: "Dev Rao" })];
+  fakeApi.on("GET /consumers", ({ query }) =>
+    query.cursor ? apiError(503, "unavailable") : { items, nextCursor: "page-2" },
+  );
+  await renderScreen(<ConsumersScreen />, { isOffline: true });
+  await screen.findByText("Asha Verma");
+  fakeApi.disconnect();
+
+  fireEvent.changeText(screen.getByLabelText("Search name, email, phone or city"), "rao");
+
+  await screen.findByText("Searching only the 2 consumers saved on this phone.");
+  expect(screen.getByText("Dev Rao")).toBeOnTheScreen();
+  expect(screen.queryByText("Asha Verma")).toBeNull();
 });

@@ -10,6 +10,7 @@ import {
   Divider,
   EmptyState,
   NoResultsState,
+  Notice,
   RoundButton,
   Screen,
   ScreenHeader,
@@ -17,9 +18,11 @@ import {
   SkeletonList,
 } from "@/components";
 import { useIsAdmin } from "@/features/session";
+import { formatCount } from "@/lib/text";
 import { spacing } from "@/theme";
 import { GreetingSheet } from "../greeting/GreetingSheet";
 import { ConsumerRow } from "./ConsumerRow";
+import { matchesSearch } from "./offlineSearch";
 
 export function ConsumersScreen() {
   const isAdmin = useIsAdmin();
@@ -28,11 +31,15 @@ export function ConsumersScreen() {
   const [isUpcomingOnly, setIsUpcomingOnly] = useState(false);
   const [greetedId, setGreetedId] = useState<string | null>(null);
 
-  const query = { search: search || undefined, upcomingOccasions: isUpcomingOnly || undefined };
+  // Offline, a search filters the copy of the unsearched list.
+  const isOfflineSearch = isOffline && search !== "";
+  const serverSearch = (!isOffline && search) || undefined;
+  const query = { search: serverSearch, upcomingOccasions: isUpcomingOnly || undefined };
   const list = useCursorList(listConsumersInfiniteOptions({ query }), {
-    placeholderData: search && !isOffline ? keepPreviousData : undefined,
-    meta: { isCachedOffline: !search },
+    placeholderData: serverSearch ? keepPreviousData : undefined,
+    meta: { isCachedOffline: !serverSearch },
   });
+  const consumers = list.items?.filter((item) => !isOfflineSearch || matchesSearch(item, search));
   const addAction = {
     label: "Add consumer",
     icon: "person-add-outline",
@@ -41,7 +48,10 @@ export function ConsumersScreen() {
   } as const;
 
   function renderEmptyState() {
-    if (search) return <NoResultsState query={search} onClear={() => setSearch("")} />;
+    if (search) {
+      const message = isUpcomingOnly ? `No upcoming occasion matches “${search}”.` : undefined;
+      return <NoResultsState query={search} message={message} onClear={() => setSearch("")} />;
+    }
     if (isUpcomingOnly) {
       return (
         <EmptyState
@@ -88,11 +98,18 @@ export function ConsumersScreen() {
             onPress={() => setIsUpcomingOnly(true)}
           />
         </ChipRow>
+        {isOfflineSearch && list.hasNextPage && list.items && (
+          <Notice
+            message={`Searching only the ${formatCount(list.items.length, "consumer")} saved on this phone.`}
+          />
+        )}
       </View>
       <PagedList
         // A new filter starts at the top of its list.
         key={`${isUpcomingOnly}:${search}`}
-        list={list}
+        // The notice already says that an offline search can't reach further pages.
+        list={isOfflineSearch ? { ...list, hasNextPage: false } : list}
+        data={consumers}
         skeleton={<SkeletonList rowCount={9} leadingSize={40} />}
         empty={renderEmptyState()}
         errorTitle="Couldn’t load your consumers"

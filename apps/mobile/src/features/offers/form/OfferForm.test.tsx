@@ -115,18 +115,19 @@ test("a failed save keeps the input", async () => {
   expect(screen.getByLabelText("Discount")).toHaveDisplayValue("₹50 off");
 });
 
-test("retrying a failed publication creates no second draft", async () => {
+test("retrying a failed publication repeats the first request’s clientId", async () => {
   await renderFilledForm();
   fakeApi.on("POST /offers/o1/publish", apiError(500, "internal_error"));
   await publishForm();
   await screen.findByText(/went wrong on our side/);
-  fakeApi.on("PUT /offers/o1", buildOffer({ status: "draft" }));
   fakeApi.on("POST /offers/o1/publish", buildOffer());
 
   await publishForm();
 
   expect(await screen.findByText("Your offer is live")).toBeOnTheScreen();
-  expect(getCreatedBodies()).toHaveLength(1);
+  const [firstBody, secondBody] = getCreatedBodies();
+  expect(firstBody).toMatchObject({ clientId: expect.any(String) });
+  expect(secondBody).toEqual(firstBody);
 });
 
 test("an uploaded image is saved with the offer", async () => {
@@ -209,4 +210,17 @@ test("a scheduled offer's changes are saved without publishing again", async () 
 
   await waitFor(() => expect(getPathname()).toBe("/"));
   expect(fakeApi.getRequests("PUT /offers/o1")).toMatchObject([{ body: { title: "Edited" } }]);
+});
+
+test("moving a scheduled offer's start into the past asks before it goes live", async () => {
+  fakeApi.on("GET /offers/o1", buildOffer({ status: "scheduled" }));
+  const services = { datePicker: { pick: async () => "2020-01-01" } };
+  await renderScreen(<EditOfferScreen />, { params: { id: "o1" }, services });
+  await screen.findByLabelText("Title");
+  await pressButton("Starts, date");
+
+  await pressButton("Save changes");
+
+  expect(screen.getByText(/will see it at once/)).toBeOnTheScreen();
+  expect(fakeApi.getRequests("PUT /offers/o1")).toEqual([]);
 });

@@ -51,6 +51,12 @@ export function OfferForm({ title, initialValues, editedOffer }: Props) {
     showToast({ tone: "error", message: ENDED_MESSAGE });
   }
 
+  // An earlier start can make a scheduled offer live, which no edit can undo.
+  function requestSaving(values: OfferFormValues) {
+    if (isPublished && Date.parse(values.startsAt) <= Date.now()) requestPublishing(values);
+    else save(values, false);
+  }
+
   // An invalid text field takes focus and scrolls into view, which a date field can't.
   function showEndError({ endsAt }: FieldErrors<OfferFormValues>) {
     if (endsAt?.message) showToast({ tone: "error", message: endsAt.message });
@@ -69,7 +75,7 @@ export function OfferForm({ title, initialValues, editedOffer }: Props) {
             variant={isPublished ? "primary" : "outlined"}
             label={isPublished ? "Save changes" : "Save draft"}
             isBusy={isSaving && !valuesToPublish}
-            onPress={form.handleSubmit((values) => save(values, false), showEndError)}
+            onPress={form.handleSubmit(requestSaving, showEndError)}
           />
           {!isPublished && (
             <Button

@@ -18,7 +18,7 @@ export function OfferLoader({ title, offerId, children }: Props) {
       header={<ScreenHeader title={title} onBack={router.back} />}
       banner={<QueryBanner />}
     >
-      <QueryView query={query} skeleton={<OfferSkeleton />} errorTitle="This offer didn’t load">
+      <QueryView query={query} skeleton={<OfferSkeleton />} errorTitle="Couldn’t load this offer">
         {children}
       </QueryView>
     </Screen>

@@ -1,5 +1,11 @@
 import { router } from "expo-router";
-import { invalidateTags, useCursorList, useIsOffline, usePullToRefresh } from "@/api";
+import {
+  ignoreNotFound,
+  invalidateTags,
+  useCursorList,
+  useIsOffline,
+  usePullToRefresh,
+} from "@/api";
 import { type ApiKeyResponse, revokeApiKey } from "@/api/generated";
 import { listApiKeysInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { Button, EmptyState, IconTile, ListRow, Text, TextButton } from "@/components";
@@ -13,7 +19,8 @@ const PURPOSE =
   "Your consumer app’s server uses a key to send reports and consumers, and to read live offers.";
 
 function formatKeyUsage({ keySuffix, lastUsedAt }: ApiKeyResponse): string {
-  return `Ends in ${keySuffix}\n${lastUsedAt ? `Last used ${formatTimeAgo(lastUsedAt)}` : "Never used"}`;
+  const lastUse = lastUsedAt ? `Last used ${formatTimeAgo(lastUsedAt)}` : "Never used";
+  return `Key ••••${keySuffix}\n${lastUse}`;
 }
 
 export function ApiKeysScreen() {
@@ -30,7 +37,9 @@ export function ApiKeysScreen() {
       successMessage: "Key revoked",
       isDestructive: true,
       runAction: () =>
-        revokeApiKey({ path: { api_key_id: id } }).then(() => invalidateTags("api-keys")),
+        revokeApiKey({ path: { api_key_id: id } })
+          .catch(ignoreNotFound)
+          .then(() => invalidateTags("api-keys")),
     });
   }
 

@@ -1,4 +1,4 @@
-import { invalidateTags } from "@/api";
+import { ignoreNotFound, invalidateTags } from "@/api";
 import {
   changeMemberRole,
   createInvitation,
@@ -22,8 +22,8 @@ export function listMemberActions(member: MemberResponse, isSelf: boolean): Team
   const roleChange: TeamAction = {
     label: `Make ${role}`,
     icon: "swap-horizontal-outline",
-    title: `Make ${isSelf ? "yourself" : member.email} an ${role}?`,
-    message: ROLE_DISPLAYS[role].summary,
+    title: `Make ${isSelf ? "yourself" : "this member"} an ${role}?`,
+    message: `${member.email} becomes an ${role}. ${ROLE_DISPLAYS[role].summary}`,
     confirmLabel: `Make ${role}`,
     successMessage: "Role changed",
     runAction: () => changeMemberRole({ path, body: { role } }).then(refreshTeam),
@@ -42,12 +42,12 @@ export function listMemberActions(member: MemberResponse, isSelf: boolean): Team
     : {
         label: "Remove from team",
         icon: "person-remove-outline",
-        title: `Remove ${member.email}?`,
-        message: "They’re signed out at once and lose access to your brand.",
+        title: "Remove this member?",
+        message: `${member.email} is signed out at once and loses access to your brand.`,
         confirmLabel: "Remove",
         successMessage: "Member removed",
         isDestructive: true,
-        runAction: () => removeMember({ path }).then(refreshTeam),
+        runAction: () => removeMember({ path }).catch(ignoreNotFound).then(refreshTeam),
       };
   return [roleChange, removal];
 }
