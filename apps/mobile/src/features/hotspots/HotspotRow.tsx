@@ -11,6 +11,7 @@ export function HotspotRow({ hotspot, range }: Props) {
     <ListRow
       title={formatHotspotName(hotspot)}
       subtitle={[formatHotspotSize(hotspot), hotspot.topProduct].filter(Boolean).join("\n")}
+      subtitleLines={3}
       leading={<IconTile icon="flame-outline" tone={hotspot.isIncreasing ? "danger" : "warning"} />}
       trailing={hotspot.isIncreasing && <Badge label="Rising" tone="danger" />}
       onPress={() =>

@@ -70,6 +70,14 @@ test("sets the status of the reports that the admin saw, with a note", async () 
   });
 });
 
+test("shows the statuses that a change would overwrite", async () => {
+  await renderScreen(<HotspotScreen />, { params });
+
+  await pressButton("Set status");
+
+  expect(await screen.findByText("Now 6 new · 8 confirmed")).toBeOnTheScreen();
+});
+
 test("keeps the note and shows the new count when a report arrived meanwhile", async () => {
   await renderScreen(<HotspotScreen />, { params });
   await pressButton("Set status");

@@ -1,6 +1,13 @@
-import { describeTrend } from "./hotspotText";
+import { describeTrend, formatRadius } from "./hotspotText";
 
 const TODAY = "2027-01-10";
+
+test.each([
+  [0.04, "40 m"],
+  [2.34, "2.3 km"],
+])("formats a radius of %d km as %s", (radiusKm, expected) => {
+  expect(formatRadius(radiusKm)).toBe(expected);
+});
 
 test.each([
   [9, 1.5, TODAY, "9 reports in the last 7 days, against 1.5 a week in the 4 weeks before."],

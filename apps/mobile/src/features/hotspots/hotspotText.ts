@@ -1,9 +1,11 @@
-import type { HotspotResponse, HotspotTrend } from "@/api/generated";
+import type { HotspotResponse, HotspotTrend, StatusCount } from "@/api/generated";
+import { STATUS_DISPLAYS } from "@/features/alerts/alertStatuses";
 import { formatDayMonth } from "@/lib/dates";
 import { getIndiaToday } from "@/lib/indiaTime";
-import { formatCount } from "@/lib/text";
+import { formatNumber } from "@/lib/numbers";
+import { formatCount, joinFacts } from "@/lib/text";
 
-export const HOTSPOT_RULE = "3 or more people report counterfeits within 5 km of each other";
+export const HOTSPOT_RULE = "3 or more people report counterfeits within 5\u00a0km of each other";
 
 export function formatHotspotName(hotspot: HotspotResponse): string {
   return hotspot.city ?? hotspot.state ?? `${hotspot.lat.toFixed(2)}, ${hotspot.lng.toFixed(2)}`;
@@ -11,6 +13,19 @@ export function formatHotspotName(hotspot: HotspotResponse): string {
 
 export function formatHotspotSize({ reportCount, reporterCount }: HotspotResponse): string {
   return `${formatCount(reportCount, "report")} from ${formatCount(reporterCount, "person", "people")}`;
+}
+
+export function formatRadius(radiusKm: number): string {
+  return radiusKm < 1 ? `${Math.round(radiusKm * 1000)} m` : `${radiusKm.toFixed(1)} km`;
+}
+
+export function formatStatusCounts(counts: readonly StatusCount[]): string {
+  return joinFacts(
+    ...counts.map(
+      ({ status, reportCount }) =>
+        `${formatNumber(reportCount)} ${STATUS_DISPLAYS[status].label.toLowerCase()}`,
+    ),
+  );
 }
 
 /** States the two figures that decide whether a hotspot is rising. */

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import type { HotspotDetailResponse } from "@/api/generated";
 import { Badge, SectionHeader, StatTile, Text } from "@/components";
-import { STATUS_DISPLAYS } from "@/features/alerts/alertStatuses";
 import { MiniMap } from "@/features/map/MiniMap";
 import { formatDateRange } from "@/lib/dates";
 import { formatNumber } from "@/lib/numbers";
@@ -9,7 +8,7 @@ import type { DateRange } from "@/lib/periods";
 import { joinFacts } from "@/lib/text";
 import { formatZone } from "@/lib/zones";
 import { spacing } from "@/theme";
-import { formatHotspotName } from "../hotspotText";
+import { formatHotspotName, formatRadius, formatStatusCounts } from "../hotspotText";
 import { TopValuesCard } from "./TopValuesCard";
 import { TrendCard } from "./TrendCard";
 
@@ -43,7 +42,7 @@ export function HotspotOverview({ hotspot, range }: Props) {
       <View style={styles.tiles}>
         <StatTile label="Reports" value={formatNumber(hotspot.reportCount)} isCompact />
         <StatTile label="People" value={formatNumber(hotspot.reporterCount)} isCompact />
-        <StatTile label="Radius" value={`${hotspot.radiusKm.toFixed(1)} km`} isCompact />
+        <StatTile label="Radius" value={formatRadius(hotspot.radiusKm)} isCompact />
       </View>
       <TrendCard trend={hotspot.trend} isIncreasing={hotspot.isIncreasing} />
       <TopValuesCard label="Top shops" counts={hotspot.topShops} total={hotspot.reportCount} />
@@ -61,12 +60,7 @@ export function HotspotOverview({ hotspot, range }: Props) {
       <View>
         <SectionHeader title="Reports" />
         <Text variant="secondary" tone="muted">
-          {joinFacts(
-            ...hotspot.statusCounts.map(
-              ({ status, reportCount }) =>
-                `${formatNumber(reportCount)} ${STATUS_DISPLAYS[status].label.toLowerCase()}`,
-            ),
-          )}
+          {formatStatusCounts(hotspot.statusCounts)}
         </Text>
       </View>
     </View>
@@ -75,7 +69,7 @@ export function HotspotOverview({ hotspot, range }: Props) {
 
 const styles = StyleSheet.create({
   overview: { gap: spacing.md, paddingTop: spacing.sm },
-  titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  title: { flex: 1 },
+  titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
   tiles: { flexDirection: "row", gap: spacing.sm },
 });

@@ -4,11 +4,12 @@ import { useState } from "react";
 import { getErrorMessage, useIsOffline } from "@/api";
 import type { AlertStatus } from "@/api/generated";
 import { setHotspotStatusMutation } from "@/api/generated/@tanstack/react-query.gen";
-import { Button, Chip, ChipRow, Notice, Sheet, showToast } from "@/components";
+import { Button, Chip, ChipRow, Notice, Sheet, showToast, Text } from "@/components";
 import { ALERT_STATUSES, STATUS_DISPLAYS } from "@/features/alerts/alertStatuses";
 import { isNoteTooLong, NoteField } from "@/features/alerts/NoteField";
 import { invalidateAlertQueries } from "@/features/alerts/queries";
 import { formatCount } from "@/lib/text";
+import { formatStatusCounts } from "../hotspotText";
 import type { HotspotSheetProps } from "./sheetProps";
 
 const ERROR_MESSAGES = {
@@ -68,6 +69,7 @@ export function HotspotStatusSheet({ hotspot, range, isVisible, onClose }: Hotsp
           message={getErrorMessage(mutation.error, ERROR_MESSAGES)}
         />
       )}
+      <Text tone="secondary">Now {formatStatusCounts(hotspot.statusCounts)}</Text>
       <ChipRow isWrapping>
         {ALERT_STATUSES.map((option) => (
           <Chip
