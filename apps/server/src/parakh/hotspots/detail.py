@@ -4,7 +4,7 @@ from collections import Counter
 from math import ceil
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from parakh.alerts.filters import match_alert_ids
@@ -34,18 +34,22 @@ def get_hotspot_detail(
 ) -> HotspotDetailResponse:
     found, hotspot = find_hotspot(session, brand_id=brand_id, hotspot_id=hotspot_id, period=period)
     [summary] = describe_hotspots(session, found, [hotspot])
-    rows = session.execute(
-        select(CounterfeitReport.status, CounterfeitReport.batch, CounterfeitReport.shop_name)
-        .where(match_alert_ids(found.get_report_ids(hotspot)))
-        .order_by(CounterfeitReport.reported_at)
-    ).all()
-    status_counts = Counter(row.status for row in rows)
+    # One row of arrays, in chronological order so that equal counts keep their rank.
+    columns = (CounterfeitReport.status, CounterfeitReport.batch, CounterfeitReport.shop_name)
+    arrays = (
+        func.json_agg(column).aggregate_order_by(CounterfeitReport.reported_at)
+        for column in columns
+    )
+    statuses, batches, shop_names = session.execute(
+        select(*arrays).where(match_alert_ids(found.get_report_ids(hotspot)))
+    ).one()
+    status_counts = Counter(statuses)
     return HotspotDetailResponse(
         **dict(summary),
         trend=_get_trend(found, hotspot),
         top_products=_count_top_products(session, found, hotspot),
-        top_batches=count_top_values((row.batch for row in rows), limit=TOP_VALUE_COUNT),
-        top_shops=count_top_values((row.shop_name for row in rows), limit=TOP_VALUE_COUNT),
+        top_batches=count_top_values(batches, limit=TOP_VALUE_COUNT),
+        top_shops=count_top_values(shop_names, limit=TOP_VALUE_COUNT),
         status_counts=[
             StatusCount(status=status, report_count=status_counts[status])
             for status in AlertStatus

@@ -6,7 +6,7 @@ from functools import cached_property
 import numpy as np
 
 from parakh.hotspots.clustering import LINK_DISTANCE_KM, Groups, label_components
-from parakh.hotspots.geometry import Indexes, Points, find_nearest
+from parakh.hotspots.geometry import Indexes, Points, find_nearest, get_distances
 
 MIN_REPORTER_COUNT = 3
 
@@ -45,8 +45,11 @@ class Detection:
 
     def find_hotspot(self, point: Points) -> Hotspot | None:
         """Return the hotspot of the nearest report that is within the link distance of `point`."""
-        [label] = self._label_by_nearest(point)
-        return next((hotspot for hotspot in self.hotspots if hotspot.label == label), None)
+        distances = get_distances(self._points[self._member_indexes], point)
+        if not (distances <= LINK_DISTANCE_KM).any():
+            return None
+        label = self._labels[self._member_indexes[distances.argmin()]]
+        return next(hotspot for hotspot in self.hotspots if hotspot.label == label)
 
     def get_earlier_indexes(self, hotspot: Hotspot) -> Indexes:
         """Return the indexes in `earlier_points` for which `find_hotspot` gives `hotspot`."""
@@ -58,9 +61,8 @@ class Detection:
 
     @cached_property
     def _earlier_labels(self) -> Indexes:
-        return self._label_by_nearest(self._earlier_points)
-
-    def _label_by_nearest(self, points: Points) -> Indexes:
         targets = self._points[self._member_indexes]
-        nearest = find_nearest(points, targets=targets, max_distance_km=LINK_DISTANCE_KM)
+        nearest = find_nearest(
+            self._earlier_points, targets=targets, max_distance_km=LINK_DISTANCE_KM
+        )
         return np.append(self._labels[self._member_indexes], -1)[nearest]

@@ -14,7 +14,8 @@ from parakh.hotspots.detection import Hotspot
 from parakh.hotspots.geometry import LatitudeBand, Points, find_nearest, to_points
 from parakh.hotspots.period import PeriodHotspots
 
-INITIAL_MARGIN_KM = 100
+INITIAL_MARGIN_KM = 150
+"""Covers a metropolitan region, so that most hotspots take one load."""
 
 # A hotspot competes for an earlier report with every hotspot that is one link from that report.
 _INFLUENCE_DISTANCE_KM = 2 * LINK_DISTANCE_KM
