@@ -131,6 +131,6 @@ test("long content", async ({ page, demo }) => {
   await openApp(page, demo.admin, "/reports");
   await expect(page.getByText("Total sales")).toBeVisible();
   await captureScreen(page, "reports-long");
-  await page.getByText("Range 1").scrollIntoViewIfNeeded();
+  await page.getByText("Range 3").scrollIntoViewIfNeeded();
   await captureScreen(page, "reports-long-legend");
 });

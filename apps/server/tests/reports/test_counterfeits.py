@@ -1,8 +1,9 @@
-from datetime import date
+from datetime import date, timedelta
 
 import pytest
 
 from parakh.alerts.models import AlertStatus
+from parakh.core.clock import get_india_today
 from parakh.zones.models import Zone
 from tests.factories.files import build_sale, create_product_file
 from tests.reports.helpers import (
@@ -121,7 +122,7 @@ def test_state_coverage_is_null_without_sales(admin_client):
     assert fetch_report(admin_client, COUNTERFEIT_Q1)["stateCoverage"] is None
 
 
-def test_sales_dates_span_the_periods_included_sales(session, brand, admin_client):
+def test_sales_that_cover_part_of_the_period_are_dated(session, brand, admin_client):
     sales = [
         build_sale(sale_date=date(2026, 4, 3), state="Goa"),
         build_sale(sale_date=date(2026, 5, 9)),
@@ -133,7 +134,18 @@ def test_sales_dates_span_the_periods_included_sales(session, brand, admin_clien
 
     report = fetch_report(admin_client, COUNTERFEIT_Q1)
 
-    assert report["salesDates"] == {"from": "2026-04-03", "to": "2026-05-09"}
+    assert report["partialSalesDates"] == {"from": "2026-04-03", "to": "2026-05-09"}
+
+
+def test_sales_up_to_today_cover_an_unfinished_period(session, brand, admin_client):
+    today = get_india_today()
+    create_product_file(session, brand, [build_sale(sale_date=today)])
+
+    report = fetch_report(
+        admin_client, COUNTERFEIT_Q1 | {"from": today, "to": today + timedelta(9)}
+    )
+
+    assert report["partialSalesDates"] is None
 
 
 def test_product_rate_matches_skus_in_any_case(session, brand, admin_client):

@@ -161,13 +161,13 @@ def test_another_brands_export_is_not_found(admin_client, other_admin_client):
 
 
 @pytest.mark.parametrize(
-    ("module", "limit_name"),
-    [(service, "MAX_INLINE_RECORD_COUNT"), (emailing, "MAX_ATTACHMENT_BYTES")],
+    ("module", "limit_name", "limit"),
+    [(service, "MAX_INLINE_RECORD_COUNTS", {"sales": 1}), (emailing, "MAX_ATTACHMENT_BYTES", 1)],
 )
 def test_oversized_attachment_is_refused_and_nothing_is_stored(
-    session, brand, admin_client, stack, monkeypatch, module, limit_name
+    session, brand, admin_client, stack, monkeypatch, module, limit_name, limit
 ):
-    monkeypatch.setattr(module, limit_name, 1)
+    monkeypatch.setattr(module, limit_name, limit)
     create_product_file(session, brand, [build_sale()] * 2)
 
     response = post_email(admin_client, **RECORDS_CSV)

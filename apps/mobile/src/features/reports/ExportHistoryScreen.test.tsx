@@ -43,6 +43,14 @@ it("sends the stored export again to the addresses that it missed", async () => 
   ]);
 });
 
+it("offers the earlier recipients when it reached them all", async () => {
+  await openExport({ sentTo: ["a@example.com"] });
+
+  await pressButton("Send again");
+
+  expect(await screen.findByRole("button", { name: "Remove a@example.com" })).toBeOnTheScreen();
+});
+
 it("enables Download when a pending export becomes ready", async () => {
   await openExport({ format: "csv", status: "pending" });
   expect(await screen.findByRole("button", { name: "Download" })).toBeDisabled();

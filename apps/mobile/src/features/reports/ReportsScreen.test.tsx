@@ -115,6 +115,17 @@ describe("counterfeit", () => {
     await waitFor(() => expect(getLastQuery()).toMatchObject({ hideDismissed: "true" }));
   });
 
+  it("keeps the chart in place while the filtered report loads", async () => {
+    await renderReport(buildCounterfeitReport());
+    await screen.findByLabelText(/^West, 6/);
+    fakeApi.on("GET /reports", () => new Promise(() => {}));
+
+    fireEvent(screen.getByLabelText("Hide dismissed"), "valueChange", true);
+
+    await waitFor(() => expect(getLastQuery()).toMatchObject({ hideDismissed: "true" }));
+    expect(screen.getByLabelText(/^West, 6/)).toBeOnTheScreen();
+  });
+
   it.each([
     [/^West, 6/, "/alerts/list", { zone: "West" }],
     [/3 reports from outside India/, "/alerts/list", { outsideIndia: "true" }],
@@ -134,6 +145,18 @@ describe("counterfeit", () => {
     expect(await screen.findByLabelText("12.5 per lakh units")).toBeOnTheScreen();
     expect(screen.getByText("Too few units")).toBeOnTheScreen();
     expect(screen.getByText(/82.0% of this period’s sales rows have a state/)).toBeOnTheScreen();
+  });
+
+  it("asks for a State column when no sale has a state", async () => {
+    await renderReport(buildCounterfeitReport({ stateCoverage: 0 }));
+
+    expect(await screen.findByText(/Zone rates need a State column/)).toBeOnTheScreen();
+  });
+
+  it("says when the sales cover only part of the period", async () => {
+    await renderReport(buildCounterfeitReport({ partialSalesDates: { ...Q1, to: "2026-05-31" } }));
+
+    expect(await screen.findByText(/Your sales cover 1 Apr.*31 May 2026/)).toBeOnTheScreen();
   });
 
   it("shows rates by product", async () => {

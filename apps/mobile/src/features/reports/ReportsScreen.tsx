@@ -28,7 +28,15 @@ export function ReportsScreen() {
   const { type, period, hideDismissed } = selection;
   const reportQuery = toReportQuery(selection);
   const isRangeValid = validateRange(period) === null;
-  const query = useQuery({ ...getReportOptions({ query: reportQuery }), enabled: isRangeValid });
+  const query = useQuery({
+    ...getReportOptions({ query: reportQuery }),
+    enabled: isRangeValid,
+    // "Hide dismissed" is below the chart, and a skeleton would move it from under the finger.
+    placeholderData: (previous) =>
+      previous?.type === type && previous.from === period.from && previous.to === period.to
+        ? previous
+        : undefined,
+  });
   const { openSlice, openMap } = useReportNavigation(reportQuery);
   const { data: report, refetch } = query;
 
@@ -80,7 +88,12 @@ export function ReportsScreen() {
         >
           {(data) =>
             hasData(data) ? (
-              <ReportChart report={data} selection={selection} onOpenSlice={openSlice} />
+              <ReportChart
+                report={data}
+                selection={selection}
+                isStale={query.isPlaceholderData}
+                onOpenSlice={openSlice}
+              />
             ) : (
               <EmptyReport
                 report={data}

@@ -13,6 +13,7 @@ import { formatCompactMoney } from "@/lib/money";
 import { formatNumber, formatPercent } from "@/lib/numbers";
 import { type DateRange, formatPeriod, parseRange, toPeriod } from "@/lib/periods";
 import { spacing } from "@/theme";
+import { sumSlices } from "./reportText";
 import { toReportQuery } from "./selection";
 
 /** The "Other" slice has no `category`. */
@@ -75,8 +76,7 @@ function SliceSummary({ from, to, category }: Slice) {
   const slices = (report?.type === "sales" ? report.slices : []).filter(({ label, isGrouped }) =>
     category === undefined ? isGrouped : label === category,
   );
-  const sumField = (name: "value" | "share" | "recordCount") =>
-    slices.reduce((sum, slice) => sum + Number(slice[name]), 0);
+  const { value, share, recordCount } = sumSlices(slices);
 
   return (
     <View style={styles.summary}>
@@ -85,13 +85,9 @@ function SliceSummary({ from, to, category }: Slice) {
       </Text>
       {slices.length > 0 && (
         <View style={styles.tiles}>
-          <StatTile
-            isCompact
-            label="Sales"
-            value={formatCompactMoney(sumField("value").toFixed(2))}
-          />
-          <StatTile isCompact label="Share" value={formatPercent(sumField("share"))} />
-          <StatTile isCompact label="Records" value={formatNumber(sumField("recordCount"))} />
+          <StatTile isCompact label="Sales" value={formatCompactMoney(value)} />
+          <StatTile isCompact label="Share" value={formatPercent(share)} />
+          <StatTile isCompact label="Records" value={formatNumber(recordCount)} />
         </View>
       )}
     </View>

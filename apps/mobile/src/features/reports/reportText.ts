@@ -1,5 +1,6 @@
-import type { CounterfeitSummary, ReportType, SalesSummary } from "@/api/generated";
+import type { CounterfeitSummary, ReportType, SalesSlice, SalesSummary } from "@/api/generated";
 import { formatDateRange } from "@/lib/dates";
+import { roundDecimal } from "@/lib/decimals";
 import { countRangeDays, formatShortPeriod, type Period, shiftPeriod } from "@/lib/periods";
 import { formatCount } from "@/lib/text";
 
@@ -12,6 +13,16 @@ export const REPORT_TYPE_LABELS: Record<ReportType, string> = {
 
 export function hasData(report: Report): boolean {
   return Number(report.total) > 0;
+}
+
+/** Adds slices up. Their values have two decimal places, and are added as whole paise. */
+export function sumSlices(slices: SalesSlice[]) {
+  const paise = slices.reduce((sum, { value }) => sum + BigInt(value.replace(".", "")), 0n);
+  return {
+    value: roundDecimal(String(paise), 2, 2),
+    share: slices.reduce((sum, { share }) => sum + share, 0),
+    recordCount: slices.reduce((sum, { recordCount }) => sum + recordCount, 0),
+  };
 }
 
 /** "on Q2". It has to fit inside the donut, so a custom range has no dates. */

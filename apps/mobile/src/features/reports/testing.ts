@@ -54,7 +54,7 @@ export function buildCounterfeitReport(
       { sku: "HO-200", name: "Amla Hair Oil", reportCount: 4, unitsSold: 20000, rate: 20 },
     ],
     stateCoverage: 0.82,
-    salesDates: Q1,
+    partialSalesDates: null,
     minimumUnits: 10000,
     comparison: null,
     latestDataDate: null,

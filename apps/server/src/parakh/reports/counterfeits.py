@@ -35,7 +35,7 @@ def summarize_counterfeits(session: Session, criteria: ReportCriteria) -> Counte
         ],
         products=rates.list_reported_products(session, criteria),
         state_coverage=zone_sales.state_coverage,
-        sales_dates=zone_sales.dates,
+        partial_sales_dates=zone_sales.partial_dates,
         minimum_units=rates.MINIMUM_UNITS,
         comparison=compare_with_previous_period(
             criteria,

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from parakh.alerts.filters import build_alert_condition
 from parakh.alerts.models import CounterfeitReport
+from parakh.core.clock import get_india_today
 from parakh.files import catalog
 from parakh.files.models import DailyZoneSales
 from parakh.reports import sales
@@ -23,7 +24,7 @@ MINIMUM_UNITS = 10_000
 class ZoneSales:
     units_by_zone: dict[Zone | None, int]
     state_coverage: float | None
-    dates: DatedSchema | None
+    partial_dates: DatedSchema | None
 
 
 def compute_rate(report_count: int, units_sold: int) -> float | None:
@@ -48,14 +49,17 @@ def summarize_zone_sales(session: Session, criteria: ReportCriteria) -> ZoneSale
         .group_by(DailyZoneSales.zone)
     ).all()
     if not rows:
-        return ZoneSales(units_by_zone={}, state_coverage=None, dates=None)
+        return ZoneSales(units_by_zone={}, state_coverage=None, partial_dates=None)
     located_row_count = sum(row.row_count for row in rows if row.zone)
+    dates = DatedSchema(
+        first_day=min(row.first_day for row in rows), last_day=max(row.last_day for row in rows)
+    )
+    last_elapsed_day = min(date_range.last_day, get_india_today())
+    is_partial = dates.first_day > date_range.first_day or dates.last_day < last_elapsed_day
     return ZoneSales(
         units_by_zone={row.zone: int(row.units_sold) for row in rows},
         state_coverage=located_row_count / sum(row.row_count for row in rows),
-        dates=DatedSchema(
-            first_day=min(row.first_day for row in rows), last_day=max(row.last_day for row in rows)
-        ),
+        partial_dates=dates if is_partial else None,
     )
 
 

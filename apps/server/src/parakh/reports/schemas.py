@@ -88,8 +88,8 @@ class CounterfeitSummary(Summary):
     state_coverage: Share | None = Field(
         description="The share of the period's sales rows that have a state. Null without sales."
     )
-    sales_dates: DatedSchema | None = Field(
-        description="The period's first and last day with sales. Null without sales."
+    partial_sales_dates: DatedSchema | None = Field(
+        description="The first and last day with sales, unless they span the period's elapsed days."
     )
     minimum_units: int
 

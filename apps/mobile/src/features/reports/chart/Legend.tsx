@@ -2,7 +2,6 @@ import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import {
   Badge,
-  Divider,
   Dot,
   Icon,
   KeyValueRow,
@@ -12,7 +11,6 @@ import {
   TextButton,
 } from "@/components";
 import { formatNumber, formatPercent } from "@/lib/numbers";
-import { formatCount, joinFacts } from "@/lib/text";
 import { formatRiskLevel } from "@/lib/zones";
 import { riskTones, sizes, spacing } from "@/theme";
 import type { SliceTarget } from "../useReportNavigation";
@@ -22,9 +20,14 @@ const GROUPED_PAGE_SIZE = 50;
 const SHARE_WIDTH = 44;
 const COUNT_WIDTH = 26;
 
-type OpenSlice = (target: SliceTarget) => void;
+type Props = {
+  data: ChartData;
+  /** The exact total, when the donut's headline rounds it. */
+  totalText?: string;
+  onOpenSlice: (target: SliceTarget) => void;
+};
 
-export function Legend({ data, onOpenSlice }: { data: ChartData; onOpenSlice: OpenSlice }) {
+export function Legend({ data, totalText, onOpenSlice }: Props) {
   const { entries, groupedEntries } = data;
   const [shownCount, setShownCount] = useState(GROUPED_PAGE_SIZE);
   const hiddenCount = groupedEntries.length - shownCount;
@@ -34,11 +37,14 @@ export function Legend({ data, onOpenSlice }: { data: ChartData; onOpenSlice: Op
 
   return (
     <View>
-      <RowGroup>{entries.map(renderRow)}</RowGroup>
+      <RowGroup>
+        {entries.map(renderRow)}
+        {totalText && <KeyValueRow label="Total" value={totalText} isMono />}
+      </RowGroup>
       {groupedEntries.length > 0 && (
         <>
           <Text role="heading" variant="label" tone="muted" style={styles.groupHeading}>
-            {joinFacts("Other", formatCount(groupedEntries.length, "category", "categories"))}
+            Categories in “Other”
           </Text>
           <RowGroup>{groupedEntries.slice(0, shownCount).map(renderRow)}</RowGroup>
         </>
@@ -52,16 +58,6 @@ export function Legend({ data, onOpenSlice }: { data: ChartData; onOpenSlice: Op
         </View>
       )}
     </View>
-  );
-}
-
-/** The exact total, which the donut's headline rounds. */
-export function LegendTotal({ valueText }: { valueText: string }) {
-  return (
-    <>
-      <Divider />
-      <KeyValueRow label="Total" value={valueText} isMono />
-    </>
   );
 }
 

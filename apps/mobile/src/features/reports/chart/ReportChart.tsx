@@ -3,13 +3,13 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { ChangeIndicator, Skeleton, SkeletonGroup, Text } from "@/components";
 import { formatCompactMoney, formatMoney } from "@/lib/money";
 import { formatCompactNumber } from "@/lib/numbers";
-import { radii, spacing } from "@/theme";
+import { opacities, radii, spacing } from "@/theme";
 import { describeComparison, formatComparisonSuffix, type Report } from "../reportText";
 import type { ReportSelection } from "../selection";
 import type { SliceTarget } from "../useReportNavigation";
 import { buildChartData } from "./chartData";
 import { DONUT_INNER_RADIUS, DONUT_RADIUS, Donut } from "./Donut";
-import { Legend, LegendTotal } from "./Legend";
+import { Legend } from "./Legend";
 
 // Above this font scale the total no longer fits in the donut's hole, and goes below the donut.
 const MAX_INSET_FONT_SCALE = 1.15;
@@ -19,16 +19,18 @@ const SKELETON_ROW_WIDTHS = ["100%", "92%", "96%", "88%"] as const;
 type Props = {
   report: Report;
   selection: ReportSelection;
+  /** The figures are those of the previous filter. */
+  isStale: boolean;
   onOpenSlice: (target: SliceTarget) => void;
 };
 
-export function ReportChart({ report, selection, onOpenSlice }: Props) {
+export function ReportChart({ report, selection, isStale, onOpenSlice }: Props) {
   const data = useMemo(() => buildChartData(report), [report]);
   const isTotalInset = useWindowDimensions().fontScale <= MAX_INSET_FONT_SCALE;
   const comparisonNote = describeComparison(report, selection.period);
 
   return (
-    <View style={styles.chart}>
+    <View aria-busy={isStale} style={[styles.chart, isStale && styles.stale]}>
       <View style={styles.donut}>
         <Donut sectors={data.sectors} onOpenSlice={onOpenSlice} />
         <View style={isTotalInset && styles.insetTotal}>
@@ -40,15 +42,16 @@ export function ReportChart({ report, selection, onOpenSlice }: Props) {
           {comparisonNote}
         </Text>
       )}
-      <View>
-        <Legend data={data} onOpenSlice={onOpenSlice} />
-        {report.type === "sales" && <LegendTotal valueText={formatMoney(report.total)} />}
-      </View>
+      <Legend
+        data={data}
+        totalText={report.type === "sales" ? formatMoney(report.total) : undefined}
+        onOpenSlice={onOpenSlice}
+      />
     </View>
   );
 }
 
-function Total({ report, selection }: Omit<Props, "onOpenSlice">) {
+function Total({ report, selection }: Pick<Props, "report" | "selection">) {
   const isSales = report.type === "sales";
   const total = isSales ? formatCompactMoney(report.total) : formatCompactNumber(report.total);
   const countLabel = selection.hideDismissed ? "Not dismissed" : "Total reports";
@@ -87,6 +90,7 @@ export function ReportChartSkeleton() {
 
 const styles = StyleSheet.create({
   chart: { gap: spacing.sm },
+  stale: { opacity: opacities.disabled },
   donut: { alignItems: "center", justifyContent: "center" },
   insetTotal: {
     position: "absolute",

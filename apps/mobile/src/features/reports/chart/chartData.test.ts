@@ -8,7 +8,18 @@ it("draws the grouped categories as one sector and lists them all", () => {
   const { sectors, entries, groupedEntries } = buildChartData(buildSalesReport({ slices }));
 
   expect(sectors.map(({ share }) => share)).toEqual([0.1, 0.1, 0.1, 0.1, 0.1, 0.2]);
-  expect([...entries, ...groupedEntries].map(({ label }) => label)).toEqual([..."ABCDEFG"]);
+  expect(entries.map(({ label }) => label)).toEqual([..."ABCDE", "Other (2)"]);
+  expect(groupedEntries.map(({ label }) => label)).toEqual([..."FG"]);
+});
+
+it("adds the grouped categories up to the paisa", () => {
+  const slices = ["90071992547409.91", "0.02"].map((value) =>
+    buildSlice(value, { value, isGrouped: true }),
+  );
+
+  const { entries } = buildChartData(buildSalesReport({ slices }));
+
+  expect(entries).toMatchObject([{ valueText: "₹9,00,71,99,25,47,409.93", target: {} }]);
 });
 
 it("draws no sector for a category without value", () => {

@@ -1,9 +1,9 @@
-import type { CounterfeitSummary, SalesSummary } from "@/api/generated";
+import type { CounterfeitSummary, SalesSlice, SalesSummary } from "@/api/generated";
 import { formatMoney } from "@/lib/money";
 import { formatNumber } from "@/lib/numbers";
 import { formatZone, type RiskLevel } from "@/lib/zones";
 import { chartColors, colors, zoneColors } from "@/theme";
-import type { Report } from "../reportText";
+import { type Report, sumSlices } from "../reportText";
 import type { SliceTarget } from "../useReportNavigation";
 
 export type Sector = { color: string; share: number; target: SliceTarget };
@@ -16,28 +16,30 @@ export type ChartData = {
   groupedEntries: LegendEntry[];
 };
 
-export const OTHER_COLOR = colors.textMuted;
+const OTHER_COLOR = colors.textMuted;
 
 export function buildChartData(report: Report): ChartData {
   return report.type === "sales" ? buildSalesData(report) : buildCounterfeitData(report);
 }
 
 function buildSalesData({ slices }: SalesSummary): ChartData {
-  const allEntries = slices.map(({ label, value, share, isGrouped }, index) => ({
-    label,
-    share,
-    valueText: formatMoney(value),
-    color: (!isGrouped && chartColors[index]) || OTHER_COLOR,
-    target: { category: label },
-  }));
-  const entries = allEntries.slice(0, slices.filter(({ isGrouped }) => !isGrouped).length);
-  const groupedEntries = allEntries.slice(entries.length);
-  const other: Sector = {
-    color: OTHER_COLOR,
-    share: groupedEntries.reduce((sum, { share }) => sum + share, 0),
-    target: {},
-  };
-  return { sectors: [...entries, other].filter(isVisible), entries, groupedEntries };
+  const grouped = slices.filter(({ isGrouped }) => isGrouped);
+  const entries = slices
+    .filter(({ isGrouped }) => !isGrouped)
+    .map((slice, index) => buildCategoryEntry(slice, chartColors[index]));
+  if (grouped.length > 0) {
+    const label = `Other (${formatNumber(grouped.length)})`;
+    entries.push({ ...buildCategoryEntry({ label, ...sumSlices(grouped) }), target: {} });
+  }
+  const groupedEntries = grouped.map((slice) => buildCategoryEntry(slice));
+  return { sectors: entries.filter(isVisible), entries, groupedEntries };
+}
+
+function buildCategoryEntry(
+  { label, value, share }: Pick<SalesSlice, "label" | "value" | "share">,
+  color: string = OTHER_COLOR,
+): LegendEntry {
+  return { label, share, valueText: formatMoney(value), color, target: { category: label } };
 }
 
 function buildCounterfeitData({ zones }: CounterfeitSummary): ChartData {

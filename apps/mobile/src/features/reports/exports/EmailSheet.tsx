@@ -46,7 +46,9 @@ export function EmailSheet({ request, initialAddresses = [], isVisible, onClose 
       }
     >
       <Text tone="secondary">{formatExportTitle(request)}</Text>
-      {failure && <Notice tone="danger" title={failure.title} message={failure.message} />}
+      {failure && !isSending && (
+        <Notice tone="danger" title={failure.title} message={failure.message} />
+      )}
       {isOffline && !failure && (
         <Notice tone="warning" message="You’re offline. You can send once you’re back online." />
       )}

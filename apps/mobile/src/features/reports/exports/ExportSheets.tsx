@@ -4,6 +4,7 @@ import { Button, FieldFrame, KeyValueRow, Notice, RowGroup, Sheet, Text } from "
 import { formatDateRange, formatDateTime } from "@/lib/dates";
 import { EmailSheet } from "./EmailSheet";
 import { formatExportTitle, getExportKind } from "./exportKinds";
+import { MAX_RECIPIENT_COUNT } from "./recipients";
 import { useExportDownload } from "./useExportDownload";
 
 export type VisibleSheet = "details" | "email" | null;
@@ -69,7 +70,7 @@ export function ExportSheets({ reportExport, visibleSheet, onChangeSheet }: Prop
       </Sheet>
       <EmailSheet
         request={{ type, from, to, format, exportScope, hideDismissed, exportId: id }}
-        initialAddresses={unsentTo}
+        initialAddresses={unsentTo.length > 0 ? unsentTo : sentTo.slice(-MAX_RECIPIENT_COUNT)}
         isVisible={visibleSheet === "email"}
         onClose={closeSheet}
       />

@@ -15,7 +15,7 @@ const NOT_SENT_TITLE = "Not sent, try again";
 const ERROR_MESSAGES = {
   email_failed: "The mail server didn’t take it. Your export is saved in Export history.",
   attachment_too_large:
-    "These records are too large to email: the limit is 10 MB or 1,00,000 rows. Choose a shorter period, or download them.",
+    "These records are too large to email: the limit is 10 MB, 1,00,000 sales or 25,000 counterfeit reports. Choose a shorter period, or download them.",
   report_email_limit: "Your brand can send 60 report emails an hour. Try again later.",
 };
 

@@ -5,7 +5,7 @@
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>Parakh</title>
 </head>
-<body style="margin:0;padding:24px 12px;background:#F2F4F5;color:#161A1F;font:15px/22px 'IBM Plex Sans',-apple-system,'Segoe UI',Roboto,Arial,sans-serif">
+<body style="margin:0;padding:24px 12px;word-break:break-word;background:#F2F4F5;color:#161A1F;font:15px/22px 'IBM Plex Sans',-apple-system,'Segoe UI',Roboto,Arial,sans-serif">
   <table role="presentation" align="center" width="100%" cellpadding="0" cellspacing="0" style="max-width:520px">
     <tr>
       <td style="padding:0 4px 16px;font-size:22px;font-weight:700">

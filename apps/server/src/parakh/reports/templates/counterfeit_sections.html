@@ -56,9 +56,8 @@
   <p class="footnote">
     {{ format_share(summary.state_coverage) }} of this period’s sales rows have a state, and only
     those count towards a zone. No rate is shown below {{ summary.minimum_units | format_count }} units.
-    {% set sales_dates = summary.sales_dates | format_date_range %}
-    {% if sales_dates != dates %}
-    The sales cover {{ sales_dates }}, so any reports from other days raise the rates.
+    {% if summary.partial_sales_dates %}
+    The sales cover {{ summary.partial_sales_dates | format_date_range }}, so any reports from other days raise the rates.
     {% endif %}
   </p>
   {% endif %}

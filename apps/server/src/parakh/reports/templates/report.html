@@ -2,6 +2,7 @@
 {% block title %}{{ summary.type | capitalize }} report{% endblock %}
 {% block subtitle %}{{ period }}{% if dates != period %} ({{ dates }}){% endif %}{% endblock %}
 {% block styles %}
+    th, td { padding-top: 1.2mm; padding-bottom: 1.2mm; }
     .stat strong.good { color: #087A66; }
     .stat strong.bad { color: #C0362C; }
     .chart { display: flex; align-items: center; gap: 9mm; break-inside: avoid; }
