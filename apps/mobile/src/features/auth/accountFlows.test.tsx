@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { ExpoRoot } from "expo-router";
+import { ExpoRoot, router } from "expo-router";
 import { AppProviders } from "@/AppProviders";
 import { invalidateTags } from "@/api";
 import { setApiReachable } from "@/api/connectivity";
@@ -171,6 +171,22 @@ test("the password offer can be declined", async () => {
 
   expect(await screen.findByText(MAIN_LABEL)).toBeOnTheScreen();
 });
+
+test.each([
+  ["signed out", null],
+  ["signed in", "old"],
+])(
+  "a link opened in a running app that is %s leaves no screen to go back to",
+  async (_state, storedToken) => {
+    await startApp({ storedToken });
+
+    await act(async () => router.navigate(LINK_PATH));
+    if (storedToken) await pressButton("Use this link");
+
+    expect(await screen.findByText(MAIN_LABEL)).toBeOnTheScreen();
+    expect(router.canGoBack()).toBe(false);
+  },
+);
 
 test("a link opened without a connection can be retried", async () => {
   fakeApi.disconnect();
