@@ -20,8 +20,15 @@ import { pickDate } from "./support/offers";
 const Q1_ROUTE = "/reports?type=sales&from=2026-04-01&to=2026-06-30";
 // The sum of price × units over the workbook's rows from April to June 2026.
 const Q1_TOTAL_PAISE = 160_305_064;
+// The last slice is "Other", and the legend lists its categories after it.
+const SLICE_COUNT = 6;
 
 const getLegendRows = (page: Page) => page.getByRole("button", { name: /, ₹[\d,.]+, [\d.]+%$/ });
+
+function sumPaise(amounts: string[]): number {
+  const paise = amounts.map((amount) => Math.round(Number(amount.replace(/[₹,]/g, "")) * 100));
+  return paise.reduce((sum, value) => sum + value, 0);
+}
 
 async function openQ1Sales(page: Page, admin: Account, member = admin): Promise<void> {
   await importFile(admin, readWorkbook("valid-100-rows.xlsx"));
@@ -46,8 +53,10 @@ test("acceptance 5: the slices of Q1 sum to price × units", async ({ page, admi
   await expect(page.getByText("Q1 · FY 2026–27")).toBeVisible();
   await expect(page.getByText("₹16.03 L")).toBeVisible();
   const values = await getLegendRows(page).getByText(/^₹/).allTextContents();
-  const paise = values.map((value) => Math.round(Number(value.replace(/[₹,]/g, "")) * 100));
-  expect(paise.reduce((sum, value) => sum + value)).toBe(Q1_TOTAL_PAISE);
+  const sliceValues = values.slice(0, SLICE_COUNT);
+  const groupedValues = values.slice(SLICE_COUNT);
+  expect(sumPaise(sliceValues)).toBe(Q1_TOTAL_PAISE);
+  expect(sumPaise(groupedValues)).toBe(sumPaise(sliceValues.slice(-1)));
 });
 
 test("acceptance 6: a range of 400 days shows an error and no chart", async ({ page, admin }) => {
