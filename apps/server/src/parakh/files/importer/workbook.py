@@ -9,6 +9,7 @@ from parakh.files.importer.errors import (
     WorkbookError,
 )
 from parakh.files.importer.sheets import Sheet
+from parakh.files.importer.text_limit import limit_text
 from parakh.files.importer.xls import read_xls_sheets
 from parakh.files.importer.xlsx import read_xlsx_sheets
 
@@ -21,11 +22,11 @@ _SNIFFED_BYTE_COUNT = 4096
 def read_visible_sheets(content: bytes) -> Iterator[Sheet]:
     """Return the workbook's visible sheets. Consume each sheet's rows before taking the next."""
     if content.startswith(_ZIP_SIGNATURE):
-        return read_xlsx_sheets(content)
+        return limit_text(read_xlsx_sheets(content))
     if content.startswith(_OLE_SIGNATURE):
         if _ENCRYPTED_STREAM_NAME in content:
             raise EncryptedWorkbookError
-        return read_xls_sheets(content)
+        return limit_text(read_xls_sheets(content))
     if not content:
         raise WorkbookError("This file is empty. Save the workbook again and upload it.")
     if format_name := _identify_other_format(content):
