@@ -79,6 +79,17 @@ def test_corrected_error_workbook_adds_only_the_missing_rows(admin_client):
     assert (corrections["salesTotal"], corrections["isIncludedInReports"]) == ("100.0000", True)
 
 
+def test_cancelled_row_stays_an_error_when_the_error_workbook_is_uploaded(admin_client):
+    content = build_xlsx([[*build_row(), "Cancelled"]], [*HEADER, "Order Status"])
+    file = import_file(admin_client, content)
+    workbook = download_workbook(admin_client, f"/files/{file['id']}/errors/workbook")
+
+    corrections = import_file(admin_client, save_workbook(workbook))
+
+    [error] = list_items(admin_client, f"/files/{corrections['id']}/errors")
+    assert error["message"] == "This row is marked “Cancelled”, so it is not a sale."
+
+
 def test_error_workbook_keeps_valid_cells_and_says_what_is_wrong(admin_client):
     row = build_row(sku="000448", price="TBD", sale_date="04/30/2026")
     file = import_file(admin_client, build_xlsx([row]))

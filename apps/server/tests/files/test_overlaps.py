@@ -1,7 +1,9 @@
 from datetime import date
+from itertools import permutations
 
 import pytest
 
+from parakh.files import tasks
 from tests.factories.files import create_product_file
 from tests.factories.workbooks import build_row, build_rows, build_xlsx
 from tests.files.uploading import (
@@ -142,6 +144,61 @@ def test_failed_replacement_keeps_the_earlier_file(admin_client, earlier_file, s
     import_file(admin_client, content, replacesFileId=earlier_file["id"])
 
     assert get_reported_total(session, brand) == 4
+
+
+def upload_replacement(client, replaced_file, price):
+    content = build_xlsx([build_row(price=price, units_sold=1)])
+    return upload_file(client, content, replacesFileId=replaced_file["id"]).json()
+
+
+@pytest.mark.parametrize("import_order", list(permutations(range(3))))
+def test_only_the_latest_of_concurrent_replacements_remains(
+    admin_client, earlier_file, session, brand, import_order
+):
+    files = [upload_replacement(admin_client, earlier_file, price) for price in (10, 20, 40)]
+
+    for index in import_order:
+        tasks.import_file(files[index]["id"])
+
+    assert list_file_ids(admin_client) == [files[-1]["id"]]
+    assert get_reported_total(session, brand) == 40
+
+
+def test_replacing_a_failed_replacement_replaces_the_earlier_file(admin_client, earlier_file):
+    failed_file = import_file(admin_client, b"damaged", replacesFileId=earlier_file["id"])
+
+    file = import_rows(admin_client, [9], replacesFileId=failed_file["id"])
+
+    assert list_file_ids(admin_client) == [file["id"]]
+
+
+def test_deleting_a_pending_replacement_leaves_the_next_in_effect(admin_client, earlier_file):
+    first, second = (upload_replacement(admin_client, earlier_file, price) for price in (10, 20))
+    admin_client.delete(f"/files/{first['id']}")
+
+    tasks.import_file(second["id"])
+
+    assert list_file_ids(admin_client) == [second["id"]]
+
+
+def test_left_out_file_stays_out_when_the_earlier_file_is_replaced(
+    admin_client, earlier_file, session, brand
+):
+    left_out_file = import_rows(admin_client, range(10))
+
+    file = import_rows(admin_client, range(5), replacesFileId=earlier_file["id"])
+
+    [overlap] = admin_client.get(f"/files/{left_out_file['id']}").json()["overlaps"]
+    assert (overlap["earlierFile"]["id"], get_reported_total(session, brand)) == (file["id"], 5)
+
+
+def test_retry_of_a_finished_replacement_names_the_first_copy(admin_client, earlier_file):
+    content = build_xlsx([build_row()])
+    file = import_file(admin_client, content, replacesFileId=earlier_file["id"])
+
+    response = upload_file(admin_client, content, replacesFileId=earlier_file["id"])
+
+    assert (response.status_code, file["id"] in response.text) == (409, True)
 
 
 def test_another_brands_file_cannot_be_replaced(admin_client, session, other_brand):

@@ -15,7 +15,7 @@ from parakh.files import loading, service
 from parakh.files.importer.errors import SAVE_AS_ADVICE, WorkbookError
 from parakh.files.importer.reader import WorkbookReader
 from parakh.files.models import UNFINISHED_STATUSES, FileStatus, ProductFile, SkippedSheetEntry
-from parakh.files.overlaps import record_overlaps
+from parakh.files.overlaps import include_file
 
 MAX_ATTEMPT_COUNT = 3
 REQUEUE_DELAY = timedelta(seconds=20)
@@ -105,11 +105,8 @@ def _finish_import(session: Session, file: ProductFile, reader: WorkbookReader) 
     if file.row_count == 0:
         _mark_failed(file, _NO_VALID_ROWS if file.error_count else _NO_ROWS)
         return
-    if replaced_file_id := file.replaces_file_id:
-        file.replaces_file_id = None
-        service.delete_file(session, brand_id=file.brand_id, file_id=replaced_file_id)
     file.fingerprints = b"".join(reader.fingerprints_by_sheet.values())
-    record_overlaps(session, file=file)
+    include_file(session, file=file)
     file.status = FileStatus.READY
 
 

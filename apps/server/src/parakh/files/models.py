@@ -119,7 +119,7 @@ class RowError(Record):
     sheet_name: Mapped[str]
     row_number: Mapped[int]
     message: Mapped[str]
-    cell_texts: Mapped[list[str]] = mapped_column(ARRAY(Text), doc="In the order of `Column`.")
+    cell_texts: Mapped[list[str]] = mapped_column(ARRAY(Text), doc="Ordered as `RowValues`.")
 
 
 class ImportedData(Base):

@@ -37,9 +37,11 @@ def create_file(
     sha256 = hashlib.sha256(content).hexdigest()
 
     lock_brand(session, brand_id=member.brand_id)
+    # First, because a retried replacement may already have deleted the file that it names.
+    _reject_identical_file(session, member.brand_id, sha256)
     if replaces_file_id:
         get_file(session, brand_id=member.brand_id, file_id=replaces_file_id)
-    _reject_identical_file(session, member.brand_id, sha256)
+        replaces_file_id = _find_latest_version_id(session, replaces_file_id)
 
     file_id = uuid4()
     file = ProductFile(
@@ -83,6 +85,18 @@ def _reject_identical_file(session: Session, brand_id: UUID, sha256: str) -> Non
     if existing_file:
         message = f"The same bytes were already uploaded as {existing_file.file_name}."
         raise ConflictError("duplicate_file", message, existing_id=existing_file.id)
+
+
+def _find_latest_version_id(session: Session, file_id: UUID) -> UUID:
+    """Return the last of the unfinished or failed replacements of the file, or else `file_id`.
+
+    Replacements form one chain, so only the latest upload remains, whichever finishes first.
+    """
+    while successor_id := session.scalar(
+        select(ProductFile.id).where(ProductFile.replaces_file_id == file_id)
+    ):
+        file_id = successor_id
+    return file_id
 
 
 def get_file(session: Session, *, brand_id: UUID, file_id: UUID) -> ProductFile:
@@ -150,6 +164,11 @@ def list_row_errors(
 def delete_file(session: Session, *, brand_id: UUID, file_id: UUID) -> None:
     """Delete the file with its rows and bytes. A file left out only for repeating it now counts."""
     file = lock_file(session, brand_id=brand_id, file_id=file_id)
+    session.execute(
+        update(ProductFile)
+        .where(ProductFile.replaces_file_id == file.id)
+        .values(replaces_file_id=file.replaces_file_id)
+    )
     session.execute(delete(ProductFile).where(ProductFile.id == file.id))
     session.execute(
         update(ProductFile)

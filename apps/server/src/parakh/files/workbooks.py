@@ -53,7 +53,7 @@ def build_error_workbook(session: Session, *, file: ProductFile) -> BinaryIO:
         [*error.cell_texts, error.message, f"{error.sheet_name}, row {error.row_number}"]
         for error in session.scalars(statement.execution_options(yield_per=1000))
     )
-    return _build_workbook([*Column, "Problem", "Found in"], rows)
+    return _build_workbook([*Column, "Status", "Problem", "Found in"], rows)
 
 
 def _build_workbook(header: Sequence[str], rows: Iterable[Sequence[str]]) -> BinaryIO:

@@ -21,6 +21,8 @@ EXPECTED_SALES = read_sales(build_xlsx([build_row()]))
         "Item Code|Product Name|Category|Unit Price|Qty|Invoice Date|Batch No.|State Name",
         "SKU|Item|Item Group|Rate in Rs.|Quantity (Nos)|Date|Lot No|State/UT",
         "उत्पाद कोड|नाम|श्रेणी|मूल्य|मात्रा|दिनांक|बैच|राज्य",
+        "Material|Material Description|Material Group|Rate|Billed Qty|Billing Date|Batch|State",
+        "Seller SKU|Product Title|Category|Selling Price|Quantity|Order Date|Batch|Ship To State",
     ],
 )
 def test_header_spelling(header):
@@ -62,6 +64,70 @@ def test_second_table_is_read_by_its_own_header():
     rows = [build_row(), [], HEADER[::-1], build_row()[::-1]]
 
     assert read_sales(build_xlsx(rows)) == EXPECTED_SALES * 2
+
+
+def test_table_of_returns_is_not_read_with_the_header_of_the_sales():
+    returns_header = [name.replace("Units Sold", "Return Qty") for name in HEADER]
+
+    reader, sales = read_workbook(build_xlsx([build_row(), returns_header, build_row()]))
+
+    assert (sales, [row.row_number for row in reader.invalid_rows]) == (EXPECTED_SALES, [4])
+
+
+@pytest.mark.parametrize("name", ["Rate %", "Rate (%)", "Price ($)"])
+def test_percentage_or_foreign_currency_column_is_not_the_price(name):
+    header = [column.replace("Price", name) for column in HEADER]
+
+    assert "no Price column" in read_failure_reason(build_xlsx([build_row()], header))
+
+
+def test_sale_above_the_header_fails_the_file():
+    content = build_xlsx([HEADER, build_row()], header=build_row())
+
+    assert "Row 1 of sheet “Sales” is a sale" in read_failure_reason(content)
+
+
+def split_rows(*texts):
+    return [[name or None for name in text.split("|")] for text in texts]
+
+
+TWO_ROW_HEADER = split_rows(
+    "Item||Category|Sale||Date|Batch|State|CGST|", "Code|Name||Rate|Qty||||Rate|Amount"
+)
+
+
+@pytest.mark.parametrize(
+    "header_rows",
+    [
+        TWO_ROW_HEADER,
+        split_rows("Item|Item|Item|Unit|Units|Sale|Batch|State", "Code|Name|Group|Price|Sold|Date"),
+        split_rows("Product|||Sales", "|".join(HEADER)),
+        split_rows("|".join(HEADER), "|||(Rs.)|Nos|dd/mm/yyyy"),
+    ],
+)
+def test_header_can_span_two_rows(header_rows):
+    upper_row, lower_row = header_rows
+
+    reader, sales = read_workbook(build_xlsx([lower_row, [*build_row(), 9, 33.3]], upper_row))
+
+    assert (sales, reader.invalid_rows) == (EXPECTED_SALES, [])
+
+
+def test_two_row_header_can_repeat_on_each_page():
+    workbook = build_workbook({"Sales": [*TWO_ROW_HEADER, build_row()] * 2})
+
+    reader, sales = read_workbook(save_workbook(workbook))
+
+    assert (sales, reader.invalid_rows) == (EXPECTED_SALES * 2, [])
+
+
+def test_quantity_divided_by_a_second_header_row_fails_the_file_naming_both():
+    header, subheader = split_rows("SKU|Name|Category|Price|Qty||Date", "||||Free|Billed")
+    row = ["HO-200", "Oil", "Hair care", 185, 1, 10, "15/04/2026"]
+
+    reason = read_failure_reason(build_xlsx([subheader, row], header))
+
+    assert "“Free” (column E) and “Billed” (column F)" in reason
 
 
 def test_batch_and_state_columns_are_optional():

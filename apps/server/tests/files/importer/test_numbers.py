@@ -45,7 +45,7 @@ def test_negative_price_is_rejected_in_every_notation(price, template):
 
 
 @seed(4)
-@given(UNITS, GROUPINGS, st.sampled_from(["{}", "{}.000", "{} Nos", "{} pcs."]))
+@given(UNITS, GROUPINGS, st.sampled_from(["{}", "{}.000", "{} Nos", "{} pcs.", "{} Btl"]))
 def test_text_units_keep_their_value(units, group_digits, template):
     assert parse_units(template.format(group_digits(units))) == units
 
@@ -75,6 +75,10 @@ def test_any_value_is_in_range_or_a_cell_error(value, parser_and_maximum):
         ("௧௨௩", "123"),
         ("1 234.50", "1234.5"),
         ("1.2E+03", "1200"),
+        ("₹.500/-", "500"),
+        ("INR.500", "500"),
+        ("रु\u0966 ५००", "500"),
+        ("1,185.50/Nos", "1185.5"),
     ],
 )
 def test_price_spelling(value, expected):
@@ -82,7 +86,11 @@ def test_price_spelling(value, expected):
 
 
 @pytest.mark.parametrize(
-    "value", ["12,50", "1.234,50", "0,500", "$5", "5%", "2 lakh", True, date(2026, 4, 1)]
+    "value",
+    [
+        *("12,50", "1.234,50", "0,500", "$5", "5%", "2 lakh", "12rs50", "12 Rs.500", "900/Box"),
+        *(True, date(2026, 4, 1)),
+    ],
 )
 def test_price_that_would_need_a_guess_is_rejected(value):
     with pytest.raises(CellError, match="not an amount"):

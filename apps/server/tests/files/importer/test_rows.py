@@ -68,6 +68,52 @@ def test_product_named_total_care_without_a_date_is_an_error():
     assert invalid_row.message == "Sale Date is missing."
 
 
+def test_total_label_of_a_neighbouring_table_does_not_hide_an_invalid_sale():
+    row = [*build_row(sale_date="31/06/2026"), None, "Grand Total", 370]
+
+    assert len(read_invalid_rows(build_xlsx([row]))) == 1
+
+
+@pytest.mark.parametrize(
+    "status", ["Cancelled", "Refund", "RETURNED", "Sales Return", "Credit Note", "RTO_COMPLETE"]
+)
+def test_row_marked_as_no_sale_is_an_error_although_its_units_are_positive(status):
+    rows = [[*build_row(), "Shipped", "Sales"], [*build_row(), "Shipped", status]]
+
+    reader, sales = read_workbook(build_xlsx(rows, [*HEADER, "Order Status", "Vch Type"]))
+
+    assert (len(sales), [row.row_number for row in reader.invalid_rows]) == (1, [3])
+
+
+@pytest.mark.parametrize("status", [None, "Delivered", "Return Rejected", "Active"])
+def test_row_with_any_other_status_loads(status):
+    assert len(read_sales(build_xlsx([[*build_row(), status]], [*HEADER, "Status"]))) == 1
+
+
+def read_formatted_price(price, number_format):
+    workbook = build_workbook({"Sales": [HEADER, build_row(price=price)]})
+    workbook["Sales"]["D2"].number_format = number_format
+    return read_workbook(save_workbook(workbook))
+
+
+@pytest.mark.parametrize("number_format", ["0%", "0.00%", "#,##0.0%"])
+def test_percentage_is_not_a_price(number_format):
+    reader, _ = read_formatted_price(0.18, number_format)
+
+    assert "Price “18%” is not an amount" in reader.invalid_rows[0].message
+
+
+@pytest.mark.parametrize("number_format", ["0", "[$₹-4009] #,##0.00", '""0.00"/Nos"', '0" Dr"'])
+def test_display_format_does_not_change_a_price(number_format):
+    _, [sale] = read_formatted_price(1249.5, number_format)
+
+    assert str(sale.price) == "1249.5000"
+
+
+def test_state_with_its_gst_code_has_a_zone():
+    assert read_sales(build_xlsx([build_row(state="27-Maharashtra")]))[0].zone == Zone.WEST
+
+
 def test_data_below_a_long_gap_loads():
     assert len(read_sales(build_xlsx([build_row(), *[[]] * 5000, build_row()]))) == 2
 

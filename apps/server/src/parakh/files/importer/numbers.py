@@ -12,8 +12,12 @@ MAX_PRICE = Decimal(1_000_000_000)
 MAX_UNITS = 1_000_000_000
 
 _PRICE_PRECISION = Decimal("0.0001")
-_RUPEE_MARKS = re.compile(r"₹|inr|rupees?|rs\.?|re\.|रुपये|(?:रु|रू)[.\u0966\u0970]?|ரூ\.?|/[-=]$")
-_UNIT_NAMES = re.compile(r"(?:nos?|pcs?|pieces?|units?|ea|each|नग)\.?$")
+_UNIT_NAME = r"(?:nos?|pcs?|pieces?|units?|ea|each|btls?|bottles?|pkts?|packets?|नग)\.?"
+_UNIT_SUFFIX = re.compile(f"{_UNIT_NAME}$")
+# The point in "₹.500" abbreviates, as in "Rs.500". The 0 after "रु" is a converted U+0966.
+_PRICE_MARKS = re.compile(
+    rf"(?:₹|inr|rupees?|rs|रुपये|ரூ)\.?|re\.|(?:रु|रू)(?:[.\u0970]|0(?= ))?|/[-=]$|/ ?{_UNIT_NAME}$"
+)
 # Only Indian and Western grouping are accepted: "12,50" may be a decimal comma, and is refused.
 _NUMBER = re.compile(
     r"(?:\d+|[1-9]\d{0,2}(?:[, ]\d{3})+|[1-9]\d?(?:[, ]\d{2})+[, ]\d{3})(?:\.\d*)?|\.\d+"
@@ -25,7 +29,7 @@ _NEGATIVE_NUMBER = re.compile(r"[-\u2212\u2013](.+)|(.+)-|\((.+)\)")
 
 @lru_cache(maxsize=PARSER_CACHE_SIZE, typed=True)
 def parse_price(value: object) -> Decimal:
-    price = _parse_amount(value, _RUPEE_MARKS, "is not an amount in rupees, such as 1,249.50")
+    price = _parse_amount(value, _PRICE_MARKS, "is not an amount in rupees, such as 1,249.50")
     if price > MAX_PRICE:
         raise CellError("is more than ₹100 crore")
     return price.quantize(_PRICE_PRECISION, ROUND_HALF_UP)
@@ -33,7 +37,7 @@ def parse_price(value: object) -> Decimal:
 
 @lru_cache(maxsize=PARSER_CACHE_SIZE, typed=True)
 def parse_units(value: object) -> int:
-    units = _parse_amount(value, _UNIT_NAMES, "is not a number")
+    units = _parse_amount(value, _UNIT_SUFFIX, "is not a number")
     if units > MAX_UNITS:
         raise CellError("is more than 100 crore")
     if units != int(units):
@@ -52,7 +56,8 @@ def convert_digits(text: str) -> str:
 
 def _parse_amount(value: object, unit_pattern: re.Pattern[str], invalid_message: str) -> Decimal:
     text = convert_digits(unicodedata.normalize("NFKC", read_text(value)).casefold())
-    text = unit_pattern.sub("", text.removeprefix("'")).strip()
+    # Two spaces are no digit separator, so "12 Rs 50" cannot become one number.
+    text = unit_pattern.sub("  ", text.removeprefix("'")).strip()
     negative = _NEGATIVE_NUMBER.fullmatch(text)
     magnitude = "".join(negative.groups("")) if negative else text.removeprefix("+")
     magnitude = magnitude.strip()

@@ -1,13 +1,15 @@
 """Reads a whole workbook, and applies the rules that span rows and sheets."""
 
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterable, Iterator
 from dataclasses import dataclass, field
 from typing import NamedTuple
 
-from parakh.files.importer import columns, rows
+from parakh.files.importer import rows
 from parakh.files.importer.columns import Column
 from parakh.files.importer.dates import DateOrder, detect_date_order
 from parakh.files.importer.errors import CellError, WorkbookError
+from parakh.files.importer.header import Header, find_header, is_subheader_row, match_later_header
+from parakh.files.importer.merges import MergedCells
 from parakh.files.importer.numbers import has_decimal_comma
 from parakh.files.importer.repeats import FingerprintSet, compute_fingerprint
 from parakh.files.importer.rows import InvalidRow, RowValues, Sale
@@ -64,23 +66,34 @@ class WorkbookReader:
 
     def _read_sheet(self, sheet: Sheet) -> Iterator[tuple[int, Sale]]:
         numbered_rows = enumerate(sheet.rows, start=1)
-        header = self._find_header(sheet.name, (cells for _, cells in numbered_rows))
+        header, preceding_rows, missing_columns = find_header(sheet.name, numbered_rows)
         if header is None:
+            if missing_columns:
+                self.skipped_sheets.append(SkippedSheet(sheet.name, missing_columns))
             return
+        _reject_sales_above_header(sheet, header, preceding_rows)
+        initial_row_count = self._data_row_count
         self.fingerprints_by_sheet.setdefault(sheet.name, bytearray())
         get_values = self._use_header(header)
+        merged_cells = MergedCells(sheet.merged_ranges)
         for row_number, cells in numbered_rows:
             if not cells:
                 continue
             values = get_values(cells)
+            if sheet.merged_ranges:
+                filled_values = get_values(merged_cells.fill_row(row_number, cells))
+                values = rows.apply_merged_values(cells, values, filled_values, sheet.epoch)
             try:
                 sale = rows.parse_sale(values, sheet.epoch, False)
             except CellError:
                 sale = None
-                if repeated_header := columns.match_header(cells, sheet.name):
-                    get_values = self._use_header(repeated_header)
+                if later_header := match_later_header(cells, header, sheet.name):
+                    get_values = self._use_header(later_header)
                     continue
                 if rows.is_blank_row(values) or rows.is_total_row(cells, values, sheet.epoch):
+                    continue
+                is_first_row = self._data_row_count == initial_row_count
+                if is_first_row and is_subheader_row(cells, header, sheet.name):
                     continue
             position = self._count_data_row()
             if self._record_date_order(values) or sale is None:
@@ -89,22 +102,8 @@ class WorkbookReader:
                 self.fingerprints_by_sheet[sheet.name] += compute_fingerprint(sale)
                 yield position, sale
 
-    def _find_header(self, sheet_name: str, sheet_rows: Iterator[Row]) -> dict[Column, int] | None:
-        """Consume `sheet_rows` up to the header. A sheet with content but no header is noted."""
-        closest_match: list[Column] | None = None
-        for cells in sheet_rows:
-            if not any(format_value(value) for value in cells):
-                continue
-            missing_columns = columns.list_missing_columns(columns.find_column_candidates(cells))
-            if not missing_columns:
-                return columns.match_header(cells, sheet_name)
-            closest_match = min(closest_match or missing_columns, missing_columns, key=len)
-        if closest_match:
-            self.skipped_sheets.append(SkippedSheet(sheet_name, closest_match))
-        return None
-
-    def _use_header(self, header: dict[Column, int]) -> Callable[[Row], RowValues]:
-        self.has_batch_column |= Column.BATCH in header
+    def _use_header(self, header: Header) -> Callable[[Row], RowValues]:
+        self.has_batch_column |= Column.BATCH in header.column_indexes
         return rows.create_value_getter(header)
 
     def _count_data_row(self) -> int:
@@ -170,3 +169,16 @@ class WorkbookReader:
                         f"Sheets “{name}” and “{other_name}” repeat the same sales, which would "
                         "count them twice. Hide or delete one of them, then upload the file again."
                     )
+
+
+def _reject_sales_above_header(
+    sheet: Sheet, header: Header, preceding_rows: Iterable[tuple[int, Row]]
+) -> None:
+    """Sorting a sheet can move its header below sales, which would pass for a title block."""
+    get_values = rows.create_value_getter(header)
+    for row_number, cells in preceding_rows:
+        if not rows.describe_problems(get_values(cells), sheet.epoch, False):
+            raise WorkbookError(
+                f"Row {row_number} of sheet “{sheet.name}” is a sale, but it is above the column "
+                "names. Move the column names above all your sales, then upload the file again."
+            )

@@ -9,10 +9,11 @@ from decimal import Decimal
 from functools import lru_cache
 from typing import NamedTuple
 
-from parakh.files.importer.codes import get_displayed_code
 from parakh.files.importer.columns import Column
 from parakh.files.importer.dates import detect_date_order, parse_date
 from parakh.files.importer.errors import CellError
+from parakh.files.importer.formats import get_displayed_code
+from parakh.files.importer.header import Header
 from parakh.files.importer.numbers import parse_price, parse_units
 from parakh.files.importer.sheets import UNSAVED_FORMULA, Row
 from parakh.files.importer.text import (
@@ -30,10 +31,18 @@ _STORED_VALUE_LENGTH = 1000
 _TOTAL_WORD = r"(?:(?:grand|sub|net|page|g\.)[ -]?)?totals?|कुल योग|कुल|योग|மொத்தம்"
 _TOTAL_LABEL = re.compile(rf"\W*(?:{_TOTAL_WORD})\W*", re.IGNORECASE)
 _PHRASE_WITH_TOTAL = re.compile(rf"(?:^|\W)(?:{_TOTAL_WORD})(?:\W|$)", re.IGNORECASE)
+_NON_SALE_STATUS = re.compile(
+    r"(?:(?:sales?|order|customer|courier) )?"
+    r"(?:cancel(?:l?ed|lation)?|return(?:s|ed)?|refund(?:ed)?|rto|void(?:ed)?|purchase"
+    r"|(?:credit|cr\.?) ?(?:note|memo))"
+    r"(?: (?:by|to) \w+| order| complete| delivered)?",
+    re.IGNORECASE,
+)
+_GST_STATE_CODE = re.compile(r"^\d{2} ?- ?")
 
 
 class RowValues(NamedTuple):
-    """A row's unparsed values, in the order of `Column`."""
+    """A row's unparsed values, in the order of `Column`, and then its status."""
 
     sku: object
     name: object
@@ -43,6 +52,8 @@ class RowValues(NamedTuple):
     sale_date: object
     batch: object
     state: object
+    non_sale_status: str | None
+    """The status, such as "Cancelled", if it says that the row is not a sale."""
 
 
 class Sale(NamedTuple):
@@ -64,16 +75,17 @@ class InvalidRow:
     row_number: int
     message: str
     cell_texts: list[str]
-    """The row as text, in the order of `Column`, for the admin to correct."""
+    """The row as text, in the order of `RowValues`, for the admin to correct."""
 
 
-def create_value_getter(header: dict[Column, int]) -> Callable[[Row], RowValues]:
+def create_value_getter(header: Header) -> Callable[[Row], RowValues]:
     """Return a function that picks the values of the columns of `header` out of a row."""
-    width = max(header.values()) + 1
+    column_indexes, status_indexes = header.column_indexes, header.status_indexes
+    width = max(*column_indexes.values(), *status_indexes) + 1
     padding = [None] * (width + 1)
-    # An absent optional column reads the padding's last cell.
+    # An absent column reads the padding's last cell.
     sku, name, category, price, units_sold, sale_date, batch, state = (
-        header.get(column, -1) for column in Column
+        column_indexes.get(column, -1) for column in Column
     )
 
     def get_values(row: Row) -> RowValues:
@@ -87,13 +99,34 @@ def create_value_getter(header: dict[Column, int]) -> Callable[[Row], RowValues]
             cells[sale_date],
             get_displayed_code(cells[batch]),
             cells[state],
+            _find_non_sale_status(*[cells[index] for index in status_indexes])
+            if status_indexes
+            else None,
         )
 
     return get_values
 
 
+@lru_cache(maxsize=PARSER_CACHE_SIZE)
+def _find_non_sale_status(*statuses: object) -> str | None:
+    texts = (format_value(status).replace("_", " ") for status in statuses)
+    return next(filter(_NON_SALE_STATUS.fullmatch, texts), None)
+
+
+def apply_merged_values(
+    row: Row, values: RowValues, filled_values: RowValues, epoch: datetime
+) -> RowValues:
+    """Give a line with its own amounts the cells merged into it. A merged amount counts once."""
+    has_amount = bool(format_value(values.price) or format_value(values.units_sold))
+    if filled_values == values or not has_amount or is_total_row(row, values, epoch):
+        return values
+    return filled_values._replace(price=values.price, units_sold=values.units_sold)
+
+
 def parse_sale(values: RowValues, epoch: datetime, is_month_first: bool) -> Sale:
     """Raise `CellError` at the first invalid value; `describe_problems` lists them all."""
+    if values.non_sale_status:
+        raise CellError("is not a sale")
     return Sale(
         parse_text(values.sku, MAX_CODE_LENGTH),
         parse_text(values.name, MAX_NAME_LENGTH),
@@ -114,7 +147,7 @@ def _parse_batch(value: object) -> str | None:
 @lru_cache(maxsize=PARSER_CACHE_SIZE, typed=True)
 def _parse_state(value: object) -> tuple[str | None, Zone | None]:
     text = format_value(value)[:MAX_CODE_LENGTH]
-    if state := find_state(unicodedata.normalize("NFKC", text)):
+    if state := find_state(_GST_STATE_CODE.sub("", unicodedata.normalize("NFKC", text))):
         return state.name, state.zone
     return (text if text and not text.startswith("#") else None), None
 
@@ -131,8 +164,9 @@ def describe_problems(values: RowValues, epoch: datetime, is_month_first: bool) 
         Column.BATCH: _parse_batch,
         Column.STATE: _parse_state,
     }
-    problems = []
-    for column, value in zip(Column, values, strict=True):
+    status = values.non_sale_status
+    problems = [f"This row is marked “{status}”, so it is not a sale."] if status else []
+    for column, value in zip(Column, values[:-1], strict=True):
         try:
             parsers[column](value)
         except CellError as error:
@@ -166,12 +200,10 @@ def is_total_row(row: Row, values: RowValues, epoch: datetime) -> bool:
     """A total row has a total label, in any column, and no sale date."""
     if detect_date_order(values.sale_date) or _find_date(values.sale_date, epoch, False):
         return False
-    labels = [format_value(value) for value in row if isinstance(value, str)]
-    if any(_TOTAL_LABEL.fullmatch(label) for label in labels):
-        return True
-    # "Spices Total" is a subtotal, but a product named "Total Care" is a sale with no date.
-    names_product = bool(format_value(values.sku) and format_value(values.name))
-    return not names_product and any(_PHRASE_WITH_TOTAL.search(label) for label in labels)
+    if format_value(values.sku) and format_value(values.name):
+        # "Total Care" is a product, and a label in another column may belong to a pivot table.
+        return any(_TOTAL_LABEL.fullmatch(format_value(value)) for value in values)
+    return any(_PHRASE_WITH_TOTAL.search(format_value(value)) for value in row)
 
 
 def _find_date(value: object, epoch: datetime, is_month_first: bool) -> date | None:

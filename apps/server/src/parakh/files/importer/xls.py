@@ -7,9 +7,9 @@ from datetime import datetime
 import xlrd
 from openpyxl.utils.datetime import MAC_EPOCH, WINDOWS_EPOCH
 
-from parakh.files.importer.codes import apply_digit_mask
 from parakh.files.importer.errors import EncryptedWorkbookError, UnreadableWorkbookError
-from parakh.files.importer.sheets import Row, Sheet
+from parakh.files.importer.formats import apply_number_format
+from parakh.files.importer.sheets import MergedRange, Row, Sheet
 
 _VISIBLE = 0
 
@@ -27,13 +27,21 @@ def read_xls_sheets(content: bytes) -> Iterator[Sheet]:
             for sheet_index in range(book.nsheets):
                 sheet = book.sheet_by_index(sheet_index)
                 if sheet.visibility == _VISIBLE:
-                    yield Sheet(sheet.name, epoch, _read_rows(book, sheet))
+                    yield Sheet(sheet.name, epoch, _read_rows(book, sheet), _list_merges(sheet))
                 book.unload_sheet(sheet_index)
     # xlrd reports a damaged file with whichever exception its parser happens to meet.
     except Exception as error:
         if isinstance(error, xlrd.biffh.XLRDError) and "encrypted" in str(error):
             raise EncryptedWorkbookError from error
         raise UnreadableWorkbookError from error
+
+
+def _list_merges(sheet: xlrd.sheet.Sheet) -> list[MergedRange]:
+    return [
+        MergedRange(start_row_index + 1, end_row_index, column_index)
+        for start_row_index, end_row_index, column_index, _ in sheet.merged_cells
+        if end_row_index - start_row_index > 1
+    ]
 
 
 def _read_rows(book: xlrd.Book, sheet: xlrd.sheet.Sheet) -> Iterator[Row]:
@@ -49,7 +57,7 @@ def _get_value(cell: xlrd.sheet.Cell, book: xlrd.Book) -> object:
     """Return the value of a cell that is not text, as the .xlsx reader would give it."""
     if cell.ctype == xlrd.XL_CELL_NUMBER:
         number_format = book.format_map[book.xf_list[cell.xf_index or 0].format_key].format_str
-        return apply_digit_mask(cell.value, number_format)
+        return apply_number_format(cell.value, number_format)
     if cell.ctype == xlrd.XL_CELL_DATE:
         return _convert_date(float(cell.value), book)
     if cell.ctype == xlrd.XL_CELL_BOOLEAN:

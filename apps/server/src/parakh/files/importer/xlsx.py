@@ -7,8 +7,8 @@ from typing import TYPE_CHECKING
 
 from openpyxl import load_workbook
 
-from parakh.files.importer.codes import apply_digit_mask, parse_digit_mask
 from parakh.files.importer.errors import UnreadableWorkbookError, WorkbookError
+from parakh.files.importer.formats import apply_number_format, is_significant_format
 from parakh.files.importer.sheets import Row, Sheet
 from parakh.files.importer.xlsx_package import write_reduced_package
 
@@ -18,21 +18,22 @@ if TYPE_CHECKING:
 
 def read_xlsx_sheets(content: bytes) -> Iterator[Sheet]:
     with tempfile.TemporaryFile() as package, _translate_errors():
-        number_formats = write_reduced_package(content, package)
-        has_digit_masks = any(map(parse_digit_mask, number_formats))
+        number_formats, merged_ranges_by_sheet = write_reduced_package(content, package)
+        needs_formats = any(map(is_significant_format, number_formats))
         with closing(
             load_workbook(package, read_only=True, data_only=True, keep_links=False)
         ) as workbook:
             for worksheet in workbook.worksheets:
                 worksheet.reset_dimensions()
-                yield Sheet(worksheet.title, workbook.epoch, _read_rows(worksheet, has_digit_masks))
+                name, rows = worksheet.title, _read_rows(worksheet, needs_formats)
+                yield Sheet(name, workbook.epoch, rows, merged_ranges_by_sheet[name])
 
 
-def _read_rows(worksheet: "ReadOnlyWorksheet", has_digit_masks: bool) -> Iterator[Row]:
+def _read_rows(worksheet: "ReadOnlyWorksheet", needs_formats: bool) -> Iterator[Row]:
     with _translate_errors():
-        if has_digit_masks:
+        if needs_formats:
             for cells in worksheet.iter_rows():
-                yield [apply_digit_mask(cell.value, cell.number_format) for cell in cells]
+                yield [apply_number_format(cell.value, cell.number_format) for cell in cells]
         else:
             # Creating a cell object for each value takes a sixth of the reading time.
             yield from worksheet.iter_rows(values_only=True)

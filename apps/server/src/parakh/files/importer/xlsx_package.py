@@ -5,21 +5,26 @@ sheets in Strict Open XML, and skips a sheet whose part name differs in case. Ex
 """
 
 import io
-from typing import IO
+from itertools import islice
+from typing import IO, NamedTuple
 from xml.etree.ElementTree import Element, SubElement, tostring
 from zipfile import ZipFile
 
-from defusedxml.ElementTree import fromstring
+from defusedxml.ElementTree import fromstring, iterparse
 from openpyxl.packaging.manifest import Manifest, Override
 from openpyxl.packaging.relationship import Relationship, RelationshipList
+from openpyxl.styles.numbers import BUILTIN_FORMATS
 from openpyxl.xml import constants
 
 from parakh.files.importer.errors import SAVE_AS_ADVICE, OversizedWorkbookError, WorkbookError
+from parakh.files.importer.sheets import MergedRange
 from parakh.files.importer.xlsx_archive import XlsxArchive
-from parakh.files.importer.xlsx_worksheet import write_reduced_worksheet
+from parakh.files.importer.xlsx_worksheet import find_merged_ranges, write_reduced_worksheet
 
 _MAX_SHEET_COUNT = 500
+_MAX_MERGED_RANGE_COUNT = 300_000
 _MAX_CELL_STYLE_COUNT = 65_536
+_MAX_PROLOG_BYTES = 16 * 1024
 
 _MAIN = f"{{{constants.SHEET_MAIN_NS}}}"
 _RELATIONSHIP_ID = f"{{{constants.REL_NS}}}id"
@@ -33,12 +38,16 @@ _DEFAULT_STYLESHEET = f"""<styleSheet xmlns="{constants.SHEET_MAIN_NS}">
 </styleSheet>"""
 
 
-def write_reduced_package(content: bytes, output: IO[bytes]) -> list[str]:
-    """Write the reduced package to `output`, and return its custom number formats."""
+class CellLayout(NamedTuple):
+    number_formats: list[str]
+    merged_ranges_by_sheet: dict[str, list[MergedRange]]
+
+
+def write_reduced_package(content: bytes, output: IO[bytes]) -> CellLayout:
     with ZipFile(io.BytesIO(content)) as source, ZipFile(output, "w") as reduced:
         archive = XlsxArchive(source)
         workbook_path = _find_workbook_path(archive)
-        _write_workbook(archive, workbook_path, reduced)
+        merged_ranges_by_sheet = _write_workbook(archive, workbook_path, reduced)
 
         manifest = Manifest(Override=[Override(f"/{constants.ARC_WORKBOOK}", constants.XLSX)])
         paths = {part.type_name: part.path for part in archive.list_relationships(workbook_path)}
@@ -54,7 +63,24 @@ def write_reduced_package(content: bytes, output: IO[bytes]) -> list[str]:
                 Override(f"/{constants.ARC_SHARED_STRINGS}", constants.SHARED_STRINGS)
             )
         reduced.writestr(constants.ARC_CONTENT_TYPES, tostring(manifest.to_tree()))
-    return [element.attrib["formatCode"] for element in stylesheet.iter(f"{_MAIN}numFmt")]
+        _reject_dtds(reduced)
+    return CellLayout(_list_number_formats(stylesheet), merged_ranges_by_sheet)
+
+
+def _list_number_formats(stylesheet: Element) -> list[str]:
+    format_ids = {int(style.get("numFmtId", 0)) for style in stylesheet.iter(f"{_MAIN}xf")}
+    return [
+        *(code for format_id, code in BUILTIN_FORMATS.items() if format_id in format_ids),
+        *(element.attrib["formatCode"] for element in stylesheet.iter(f"{_MAIN}numFmt")),
+    ]
+
+
+def _reject_dtds(package: ZipFile) -> None:
+    """Parse each part up to its root element, after which XML allows no DTD or entity."""
+    for name in package.namelist():
+        with package.open(name) as part:
+            prolog = io.BytesIO(part.read(_MAX_PROLOG_BYTES))
+        next(iterparse(prolog, events=["start"], forbid_dtd=True))
 
 
 def _find_workbook_path(archive: XlsxArchive) -> str:
@@ -65,7 +91,10 @@ def _find_workbook_path(archive: XlsxArchive) -> str:
     return paths["officeDocument"]
 
 
-def _write_workbook(archive: XlsxArchive, workbook_path: str, reduced: ZipFile) -> None:
+def _write_workbook(
+    archive: XlsxArchive, workbook_path: str, reduced: ZipFile
+) -> dict[str, list[MergedRange]]:
+    """Write the workbook and its visible sheets, and return the merged ranges of each."""
     source = archive.parse_part(workbook_path)
     parts = {part.id: part for part in archive.list_relationships(workbook_path)}
     sheets = source.findall(f"{_MAIN}sheets/{_MAIN}sheet")
@@ -80,6 +109,7 @@ def _write_workbook(archive: XlsxArchive, workbook_path: str, reduced: ZipFile) 
     sheet_list = SubElement(workbook, f"{_MAIN}sheets")
     relationships = RelationshipList()
     is_uncalculated = _has_flag(source, "calcPr", "fullCalcOnLoad")
+    merged_ranges_by_sheet: dict[str, list[MergedRange]] = {}
     for sheet_id, sheet in enumerate(sheets, start=1):
         if sheet.get("state", "visible") != "visible":
             continue
@@ -87,15 +117,18 @@ def _write_workbook(archive: XlsxArchive, workbook_path: str, reduced: ZipFile) 
         if part.type_name != "worksheet":
             continue
         path = f"sheet{sheet_id}.xml"
+        markup = archive.read_part(part.path)
         with reduced.open(f"xl/{path}", "w") as output:
-            write_reduced_worksheet(
-                archive.read_part(part.path), output, is_uncalculated=is_uncalculated
-            )
+            write_reduced_worksheet(markup, output, is_uncalculated=is_uncalculated)
+        range_limit = _MAX_MERGED_RANGE_COUNT - sum(map(len, merged_ranges_by_sheet.values()))
+        merged_ranges = list(islice(find_merged_ranges(markup), range_limit))
+        merged_ranges_by_sheet[sheet.attrib["name"]] = merged_ranges
         relationships.append(Relationship(Id=part.id, type="worksheet", Target=path))
         attributes = {"name": sheet.attrib["name"], _RELATIONSHIP_ID: part.id}
         SubElement(sheet_list, f"{_MAIN}sheet", attributes, sheetId=str(sheet_id))
     reduced.writestr(constants.ARC_WORKBOOK, tostring(workbook))
     reduced.writestr(constants.ARC_WORKBOOK_RELS, tostring(relationships.to_tree()))
+    return merged_ranges_by_sheet
 
 
 def _has_flag(workbook: Element, tag: str, attribute: str) -> bool:

@@ -8,10 +8,10 @@ import re
 from collections.abc import Iterator
 from typing import IO
 
-from openpyxl.utils import get_column_letter
+from openpyxl.utils import column_index_from_string, get_column_letter
 
 from parakh.files.importer.errors import OversizedWorkbookError
-from parakh.files.importer.sheets import UNSAVED_FORMULA
+from parakh.files.importer.sheets import UNSAVED_FORMULA, MergedRange
 
 _LAST_ROW_NUMBER = 1_048_576
 # openpyxl builds the tree of a whole row before it reads the first cell.
@@ -28,6 +28,7 @@ _FORMULA_CELL = re.compile(
     rb"</(?P=prefix)c>"
 )
 _CELL_WITH_REFERENCE = re.compile(rb'<c r="[A-Z]+\d+"')
+_MERGED_RANGE = re.compile(rb"""mergeCell\s+ref=["']([A-Z]{1,3})(\d{1,7}):[A-Z]{1,3}(\d{1,7})""")
 _TYPE_ATTRIBUTE = re.compile(rb"""\st=["']\w+["']""")
 
 
@@ -54,6 +55,14 @@ def write_reduced_worksheet(markup: bytes, output: IO[bytes], *, is_uncalculated
         elif value_tag in cells or text_tag in cells:
             output.write(row_template % (row_number, _drop_implied_references(cells)))
     output.write(b"</%ssheetData></%sworksheet>" % (prefix, prefix))
+
+
+def find_merged_ranges(markup: bytes) -> Iterator[MergedRange]:
+    """openpyxl skips merged cells in read-only mode."""
+    for match in _MERGED_RANGE.finditer(markup, markup.rfind(b"sheetData")):
+        if match[2] != match[3]:
+            column_index = column_index_from_string(match[1].decode()) - 1
+            yield MergedRange(int(match[2]), int(match[3]), column_index)
 
 
 def _split_rows(markup: bytes, prefix: bytes) -> Iterator[tuple[int, bytes]]:

@@ -1,9 +1,12 @@
-"""Numeric SKUs and batches, whose zero padding is held by the cell's number format."""
+"""Number formats that change a cell's meaning: percentages, and the zero padding of codes."""
 
 import re
 from functools import lru_cache
 
+from parakh.files.importer.text import format_value
+
 _DIGIT_MASK = re.compile(r'(?:[0\- ]|"[^"]*"|\\.)+')
+_PERCENTAGE_FORMAT = re.compile(r"[#0,.]+ ?%")
 _MASK_TOKEN = re.compile(r'(0)|"([^"]*)"|\\?(.)')
 
 
@@ -14,7 +17,7 @@ class MaskedNumber(int):
 
 
 @lru_cache(maxsize=256)
-def parse_digit_mask(number_format: str | None) -> tuple[str | None, ...] | None:
+def _parse_digit_mask(number_format: str | None) -> tuple[str | None, ...] | None:
     """Split a format that pads or labels digits into its literals, with None for each digit."""
     mask = (number_format or "").partition(";")[0]
     if not _DIGIT_MASK.fullmatch(mask):
@@ -25,12 +28,18 @@ def parse_digit_mask(number_format: str | None) -> tuple[str | None, ...] | None
     return tokens if None in tokens and len(tokens) > 1 else None
 
 
-def apply_digit_mask(value: object, number_format: str | None) -> object:
-    """Return a `MaskedNumber` if `number_format` changes how `value` reads, else `value`."""
-    if isinstance(value, bool) or not isinstance(value, int | float) or value < 0 or value % 1:
+def is_significant_format(number_format: str | None) -> bool:
+    return bool(_PERCENTAGE_FORMAT.match(number_format or "") or _parse_digit_mask(number_format))
+
+
+def apply_number_format(value: object, number_format: str | None) -> object:
+    """Return a percentage as text, a padded code as a `MaskedNumber`, and any other value as is."""
+    if isinstance(value, bool) or not isinstance(value, int | float):
         return value
-    tokens = parse_digit_mask(number_format)
-    if tokens is None:
+    if _PERCENTAGE_FORMAT.match(number_format or ""):
+        return f"{format_value(value * 100)}%"
+    tokens = _parse_digit_mask(number_format)
+    if tokens is None or value < 0 or value % 1:
         return value
     digit_count = tokens.count(None)
     digits = str(int(value)).zfill(digit_count)
