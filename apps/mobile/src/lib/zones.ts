@@ -16,6 +16,11 @@ export function formatZone(zone: Zone | null | undefined): string {
   return zone === "NorthEast" ? "North-East" : zone;
 }
 
+/** "South zone" or "Outside India". */
+export function formatZoneTitle(zone: Zone | null): string {
+  return zone ? `${formatZone(zone)} zone` : formatZone(null);
+}
+
 export function formatRiskLevel(riskLevel: RiskLevel): string {
   return RISK_LEVEL_LABELS[riskLevel];
 }

@@ -16,7 +16,7 @@ export function CheckRow({ icon, statement, href }: CheckDescription) {
   return (
     <SpringPressable
       hitSlop={(sizes.touchTarget - sizes.chip) / 2}
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
       style={styles.row}
     >
       {content}

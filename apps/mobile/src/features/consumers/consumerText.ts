@@ -2,7 +2,7 @@ import type { ConsumerResponse, OccasionResponse } from "@/api/generated";
 import type { IconName } from "@/components";
 import { formatDayDistance } from "@/lib/dates";
 import { joinFacts } from "@/lib/text";
-import { formatZone } from "@/lib/zones";
+import { formatZoneTitle } from "@/lib/zones";
 
 export const OCCASION_DISPLAYS = {
   birthday: { label: "Birthday", icon: "gift-outline" },
@@ -20,5 +20,5 @@ export function formatPhone(phone: string): string {
 }
 
 export function formatConsumerLocation({ city, state, zone }: ConsumerResponse): string {
-  return joinFacts(city ?? state, zone && `${formatZone(zone)} zone`);
+  return joinFacts(city ?? state, zone && formatZoneTitle(zone));
 }

@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import type { DashboardResponse, EndingOffers } from "@/api/generated";
 import { StatTile } from "@/components";
@@ -16,7 +16,6 @@ function describeEndingOffers({ endsAt, offerCount }: EndingOffers, now: number)
 }
 
 export function CountTiles({ dashboard }: { dashboard: DashboardResponse }) {
-  const router = useRouter();
   const now = useNow();
   const { latestUnreadAt, endingOffers } = dashboard;
 

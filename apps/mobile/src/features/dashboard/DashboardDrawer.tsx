@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { Avatar, Divider, Drawer, IconTile, ListRow, RowGroup, Text } from "@/components";
 import { useSession } from "@/features/session";
@@ -20,7 +20,6 @@ const LINKS = [
 type Props = { isVisible: boolean; onClose: () => void };
 
 export function DashboardDrawer({ isVisible, onClose }: Props) {
-  const router = useRouter();
   const { brand, member, user } = useSession();
 
   function openScreen(path: string) {

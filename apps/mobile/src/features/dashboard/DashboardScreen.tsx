@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useState } from "react";
 import { invalidateTags, QueryBanner, QueryView, usePullToRefresh, useRefetchOnFocus } from "@/api";
 import { getDashboardOptions } from "@/api/generated/@tanstack/react-query.gen";
@@ -15,7 +15,6 @@ import { LastUploadTile } from "./LastUploadTile";
 import { RecentReportsTile } from "./RecentReportsTile";
 
 export function DashboardScreen() {
-  const router = useRouter();
   const { brand } = useSession();
   const [isDrawerVisible, setIsDrawerVisible] = useState(false);
   const query = useQuery(getDashboardOptions());

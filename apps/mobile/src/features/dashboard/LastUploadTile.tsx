@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ProductFileResponse } from "@/api/generated";
 import { Card, IconTile, ListRow } from "@/components";
 import { FileStatusBadge } from "@/features/files/FileStatusBadge";
@@ -6,7 +6,6 @@ import { formatShortDate } from "@/lib/dates";
 import { formatCount, joinFacts } from "@/lib/text";
 
 export function LastUploadTile({ file }: { file: ProductFileResponse }) {
-  const router = useRouter();
   const rowCount = file.status === "ready" ? formatCount(file.rowCount, "row") : null;
 
   return (

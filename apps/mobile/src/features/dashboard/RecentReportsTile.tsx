@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { DashboardResponse } from "@/api/generated";
 import { BarChart, Card, ChangeIndicator, Text } from "@/components";
@@ -24,7 +24,6 @@ function describeTile({ recentAlertCount, previousAlertCount, zones }: Dashboard
 }
 
 export function RecentReportsTile({ dashboard }: Props) {
-  const router = useRouter();
   const { width } = useWindowDimensions();
   const params = {
     type: "counterfeit",

@@ -15,7 +15,7 @@ export function HotspotRow({ hotspot, range }: Props) {
       leading={<IconTile icon="flame-outline" tone={hotspot.isIncreasing ? "danger" : "warning"} />}
       trailing={hotspot.isIncreasing && <Badge label="Rising" tone="danger" />}
       onPress={() =>
-        router.push({ pathname: "/hotspots/[id]", params: { id: hotspot.id, ...range } })
+        router.navigate({ pathname: "/hotspots/[id]", params: { id: hotspot.id, ...range } })
       }
     />
   );

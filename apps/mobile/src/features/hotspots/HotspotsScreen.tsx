@@ -37,7 +37,7 @@ export function HotspotsScreen() {
     <RoundButton
       icon="map-outline"
       label="Open map"
-      onPress={() => router.push({ pathname: "/map", params: range })}
+      onPress={() => router.navigate({ pathname: "/map", params: range })}
     />
   );
 

@@ -33,7 +33,7 @@ export function HotspotsSection() {
         title="Hotspots"
         action={{
           label: "Open map",
-          onPress: () => router.push({ pathname: "/map", params: getRecentRange() }),
+          onPress: () => router.navigate({ pathname: "/map", params: getRecentRange() }),
         }}
       />
       <QueryView
@@ -62,7 +62,7 @@ export function HotspotsSection() {
               }
               titleTone="link"
               isEmphasized={false}
-              onPress={() => router.push("/hotspots")}
+              onPress={() => router.navigate("/hotspots")}
             />
           </RowGroup>
         )}

@@ -1,4 +1,4 @@
-import { Stack, useLocalSearchParams, useRouter } from "expo-router";
+import { router, Stack, useLocalSearchParams } from "expo-router";
 import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { QueryBanner } from "@/api";
@@ -18,7 +18,6 @@ function parsePeriod(params: unknown): Period {
 }
 
 export function ZoneMapScreen() {
-  const router = useRouter();
   const params = useLocalSearchParams();
   const [selection, setSelection] = useState(() => ({
     period: parsePeriod(params),

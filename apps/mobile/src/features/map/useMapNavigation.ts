@@ -1,31 +1,26 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useMemo } from "react";
 import type { MapMarker } from "@/api/generated";
-import { formatZone, type Zone } from "@/lib/zones";
+import { openAlertList, openZoneAlerts } from "@/features/reports/alertLists";
+import type { Zone } from "@/lib/zones";
 import type { MapHotspot } from "./markers";
 import type { MapFilter } from "./queries";
 
 /** Opens the screens behind the map, with the map's filter applied to them. */
 export function useMapNavigation({ from, to, hideDismissed }: MapFilter) {
-  const router = useRouter();
-
   return useMemo(() => {
-    function openReportList(params: Record<string, string | number>) {
-      router.navigate({
-        pathname: "/alerts/list",
-        params: { ...params, from, to, hideDismissed: String(hideDismissed) },
-      });
-    }
+    const filter = { from, to, hideDismissed };
 
     return {
-      openZone: (zone: Zone) => openReportList({ title: `${formatZone(zone)} zone`, zone }),
-      openOutsideIndia: () => openReportList({ title: formatZone(null), outsideIndia: "true" }),
+      openZone: (zone: Zone | null) => openZoneAlerts(zone, filter),
       openMarker: ({ id, city, bounds }: MapMarker) =>
-        bounds ? openReportList({ title: city, ...bounds }) : router.navigate(`/alerts/${id}`),
+        bounds
+          ? openAlertList({ title: city, ...bounds }, filter)
+          : router.navigate(`/alerts/${id}`),
       openHotspot: ({ id }: MapHotspot) =>
         router.navigate({ pathname: "/hotspots/[id]", params: { id, from, to } }),
     };
-  }, [router, from, to, hideDismissed]);
+  }, [from, to, hideDismissed]);
 }
 
 export type MapNavigation = ReturnType<typeof useMapNavigation>;

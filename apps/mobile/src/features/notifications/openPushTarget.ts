@@ -7,6 +7,6 @@ const TARGET_PATHS = { alert: "/alerts", hotspot: "/hotspots" };
 /** A message with no target summarises several alerts. */
 export function openPushTarget(target: PushTarget | null): void {
   dismissOverlays();
-  if (target) router.push(`${TARGET_PATHS[target.type]}/${encodeURIComponent(target.id)}`);
+  if (target) router.navigate(`${TARGET_PATHS[target.type]}/${encodeURIComponent(target.id)}`);
   else router.navigate("/alerts");
 }

@@ -79,7 +79,7 @@ export function OfferActions({ offer }: { offer: OfferResponse }) {
           {...buttonProps}
           variant={isDraft ? "outlined" : "primary"}
           label="Edit"
-          onPress={() => router.push(`/offers/${offer.id}/edit`)}
+          onPress={() => router.navigate(`/offers/${offer.id}/edit`)}
         />
       )}
       {isDraft && (

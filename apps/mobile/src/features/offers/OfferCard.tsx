@@ -16,7 +16,7 @@ export function OfferCard({ offer, now }: { offer: OfferResponse; now: number })
     <Card
       padding="none"
       accessibilityLabel={[offer.title, offer.discountText, statusDisplay.label, facts].join(", ")}
-      onPress={() => router.push(`/offers/${offer.id}`)}
+      onPress={() => router.navigate(`/offers/${offer.id}`)}
       style={styles.card}
     >
       <OfferCover imageId={offer.imageId} discountText={offer.discountText} />

@@ -26,7 +26,7 @@ export function OfferDetailScreen() {
     label: "Duplicate",
     icon: "copy-outline",
     isDisabled: isOffline,
-    onPress: () => router.push({ pathname: "/offers/new", params: { sourceId: id } }),
+    onPress: () => router.navigate({ pathname: "/offers/new", params: { sourceId: id } }),
   } as const;
 
   return (

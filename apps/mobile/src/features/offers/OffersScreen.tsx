@@ -33,7 +33,7 @@ export function OffersScreen() {
     label: "New offer",
     icon: "add",
     isDisabled: isOffline,
-    onPress: () => router.push("/offers/new"),
+    onPress: () => router.navigate("/offers/new"),
   } as const;
 
   const emptyState = status ? (

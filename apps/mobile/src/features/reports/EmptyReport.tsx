@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { EmptyState } from "@/components";
 import { useIsAdmin } from "@/features/session";
 import { formatPeriod, getPeriodContaining, type Period } from "@/lib/periods";
@@ -12,7 +12,6 @@ const MESSAGES = {
 type Props = { report: Report; period: Period; onChangePeriod: (period: Period) => void };
 
 export function EmptyReport({ report, period, onChangePeriod }: Props) {
-  const router = useRouter();
   const isAdmin = useIsAdmin();
 
   function getAction() {

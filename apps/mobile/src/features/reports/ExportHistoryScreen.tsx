@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useState } from "react";
 import { PagedList, QueryBanner, useCursorList } from "@/api";
 import { listReportExportsInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
@@ -8,7 +8,6 @@ import { ExportSheets, type VisibleSheet } from "./exports/ExportSheets";
 import { POLL_INTERVAL_MS } from "./exports/useExportDownload";
 
 export function ExportHistoryScreen() {
-  const router = useRouter();
   const list = useCursorList(listReportExportsInfiniteOptions(), {
     refetchInterval: ({ state }) =>
       !!state.data?.pages[0]?.items.some(({ status }) => status === "pending") && POLL_INTERVAL_MS,

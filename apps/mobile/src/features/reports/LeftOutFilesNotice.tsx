@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import type { LeftOutFile } from "@/api/generated";
 import { Notice } from "@/components";
@@ -6,7 +6,6 @@ import { useIsAdmin } from "@/features/session";
 import { spacing } from "@/theme";
 
 export function LeftOutFilesNotice({ files }: { files: LeftOutFile[] }) {
-  const router = useRouter();
   const chooser = useIsAdmin() ? "you choose" : "an admin chooses";
   const [file] = files;
   if (!file) return null;
@@ -16,7 +15,7 @@ export function LeftOutFilesNotice({ files }: { files: LeftOutFile[] }) {
       ? {
           title: `${file.fileName} is left out`,
           message: `It repeats an earlier file, and counts once ${chooser} what to do with it.`,
-          action: { label: "Review file", onPress: () => router.push(`/files/${file.id}`) },
+          action: { label: "Review file", onPress: () => router.navigate(`/files/${file.id}`) },
         }
       : {
           title: `${files.length} files are left out`,

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useCallback } from "react";
 import { QueryBanner, QueryView, usePullToRefresh, useRefetchOnFocus } from "@/api";
 import { getReportOptions } from "@/api/generated/@tanstack/react-query.gen";
@@ -23,7 +23,6 @@ const TYPE_OPTIONS = (["sales", "counterfeit"] as const).map((value) => ({
 }));
 
 export function ReportsScreen() {
-  const router = useRouter();
   const [selection, updateSelection] = useReportSelection();
   const { type, period, hideDismissed } = selection;
   const reportQuery = toReportQuery(selection);
@@ -57,7 +56,7 @@ export function ReportsScreen() {
             <RoundButton
               icon="time-outline"
               label="Export history"
-              onPress={() => router.push("/reports/history")}
+              onPress={() => router.navigate("/reports/history")}
             />
           }
           right={

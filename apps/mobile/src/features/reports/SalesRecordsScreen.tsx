@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { Redirect, useLocalSearchParams, useRouter } from "expo-router";
+import { Redirect, router, useLocalSearchParams } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { PagedList, QueryBanner, useCursorList } from "@/api";
 import type { ProductResponse } from "@/api/generated";
@@ -28,7 +28,6 @@ export function SalesRecordsScreen() {
 
 function SalesRecords(slice: Slice) {
   const { from, to, category } = slice;
-  const router = useRouter();
   const list = useCursorList(
     listReportRecordsInfiniteOptions({
       query: { type: "sales", from, to, sliceLabel: category, isGrouped: category === undefined },

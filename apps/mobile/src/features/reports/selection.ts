@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { z } from "zod";
 import { queryClient } from "@/api";
@@ -48,7 +48,6 @@ function parseSelection(params: unknown): ReportSelection | undefined {
 
 /** The selection lives in the route's parameters, so another screen can link to any report. */
 export function useReportSelection() {
-  const router = useRouter();
   const params = useLocalSearchParams();
   const [initialSelection] = useState(getInitialSelection);
   const selection = parseSelection(params) ?? initialSelection;

@@ -1,6 +1,7 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useMemo } from "react";
-import { formatZone, type Zone } from "@/lib/zones";
+import type { Zone } from "@/lib/zones";
+import { openZoneAlerts } from "./alertLists";
 import type { ReportQuery } from "./selection";
 
 /** What a slice stands for. No `category` means "Other", and a null `zone` is outside India. */
@@ -8,23 +9,18 @@ export type SliceTarget = { category?: string } | { zone: Zone | null };
 
 /** Opens the screens behind a report, with the report's period and filter. */
 export function useReportNavigation({ from, to, hideDismissed = false }: ReportQuery) {
-  const router = useRouter();
-
-  return useMemo(() => {
-    const filter = { from, to, hideDismissed: String(hideDismissed) };
-
-    function openSlice(target: SliceTarget) {
-      if ("zone" in target) {
-        const { zone } = target;
-        const params = zone
-          ? { title: `${formatZone(zone)} zone`, zone }
-          : { title: formatZone(null), outsideIndia: "true" };
-        router.push({ pathname: "/alerts/list", params: { ...params, ...filter } });
-      } else {
-        router.push({ pathname: "/reports/records", params: { ...target, from, to } });
-      }
-    }
-
-    return { openSlice, openMap: () => router.push({ pathname: "/map", params: filter }) };
-  }, [router, from, to, hideDismissed]);
+  return useMemo(
+    () => ({
+      openSlice: (target: SliceTarget) =>
+        "zone" in target
+          ? openZoneAlerts(target.zone, { from, to, hideDismissed })
+          : router.navigate({ pathname: "/reports/records", params: { ...target, from, to } }),
+      openMap: () =>
+        router.navigate({
+          pathname: "/map",
+          params: { from, to, hideDismissed: String(hideDismissed) },
+        }),
+    }),
+    [from, to, hideDismissed],
+  );
 }

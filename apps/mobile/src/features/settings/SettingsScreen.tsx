@@ -23,20 +23,20 @@ export function SettingsScreen() {
             title={brand.name}
             subtitle={brand.category}
             accessibilityLabel={`Edit brand profile, ${brand.name}`}
-            onPress={isAdmin ? () => router.push("/settings/brand") : undefined}
+            onPress={isAdmin ? () => router.navigate("/settings/brand") : undefined}
             isDisabled={isOffline}
           />
           <ListRow
             leading={<IconTile icon="people-outline" />}
             title="Team"
             subtitle="Members and invitations"
-            onPress={() => router.push("/settings/team")}
+            onPress={() => router.navigate("/settings/team")}
           />
           <ListRow
             leading={<IconTile icon="key-outline" />}
             title="API keys"
             subtitle="Connect your consumer app"
-            onPress={() => router.push("/settings/api-keys")}
+            onPress={() => router.navigate("/settings/api-keys")}
           />
         </RowGroup>
       </Card>
@@ -55,13 +55,13 @@ export function SettingsScreen() {
           <ListRow
             leading={<IconTile icon="lock-closed-outline" />}
             title={user.hasPassword ? "Change password" : "Set a password"}
-            onPress={() => router.push("/settings/password")}
+            onPress={() => router.navigate("/settings/password")}
             isDisabled={isOffline}
           />
           <ListRow
             leading={<IconTile icon="trash-outline" tone="danger" />}
             title="Delete account"
-            onPress={() => router.push("/settings/delete-account")}
+            onPress={() => router.navigate("/settings/delete-account")}
             isDisabled={isOffline}
           />
         </RowGroup>
@@ -71,7 +71,7 @@ export function SettingsScreen() {
           leading={<IconTile icon="information-circle-outline" />}
           title="About Parakh"
           subtitle={`Version ${APP_VERSION} · Data credits`}
-          onPress={() => router.push("/settings/about")}
+          onPress={() => router.navigate("/settings/about")}
         />
       </Card>
       <SignOutButton />

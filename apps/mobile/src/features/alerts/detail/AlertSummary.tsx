@@ -3,13 +3,13 @@ import type { AlertResponse } from "@/api/generated";
 import { Text } from "@/components";
 import { formatDateTime } from "@/lib/dates";
 import { joinFacts } from "@/lib/text";
-import { formatZone } from "@/lib/zones";
+import { formatZoneTitle } from "@/lib/zones";
 import { spacing } from "@/theme";
 import { AlertStatusBadge } from "../AlertStatusBadge";
 import { formatAlertTitle, preventLineBreaks } from "../alertText";
 
 export function AlertSummary({ alert }: { alert: AlertResponse }) {
-  const zone = alert.zone ? `${formatZone(alert.zone)} zone` : formatZone(null);
+  const zone = formatZoneTitle(alert.zone);
   return (
     <View>
       <View style={styles.titleRow}>

@@ -40,7 +40,7 @@ export function ConsumerActions({ consumer }: { consumer: ConsumerResponse }) {
         label="Edit"
         icon="create-outline"
         variant="outlined"
-        onPress={() => router.push(`/consumers/${consumer.id}/edit`)}
+        onPress={() => router.navigate(`/consumers/${consumer.id}/edit`)}
         isDisabled={isOffline}
         isFlexible
       />

@@ -16,7 +16,7 @@ export function LinkedReports({ consumer }: { consumer: ConsumerResponse }) {
 
   function openAllReports() {
     const params = { title: consumer.name, consumerId: consumer.id };
-    router.push({ pathname: "/alerts/list", params });
+    router.navigate({ pathname: "/alerts/list", params });
   }
 
   return (

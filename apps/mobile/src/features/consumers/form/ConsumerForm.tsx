@@ -84,7 +84,7 @@ export function ConsumerForm({ title, consumer }: Props) {
           message="This person may already be in your list."
           action={{
             label: "Open their record",
-            onPress: () => router.push(`/consumers/${duplicateId}`),
+            onPress: () => router.navigate(`/consumers/${duplicateId}`),
           }}
         />
       )}

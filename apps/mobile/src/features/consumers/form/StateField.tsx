@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { type Control, useWatch } from "react-hook-form";
 import { listStatesOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { FormSelectField, Notice } from "@/components";
-import { formatZone } from "@/lib/zones";
+import { formatZoneTitle } from "@/lib/zones";
 import type { ConsumerValues } from "./consumerSchema";
 
 export function StateField({ control }: { control: Control<ConsumerValues> }) {
@@ -11,7 +11,7 @@ export function StateField({ control }: { control: Control<ConsumerValues> }) {
   const options = (query.data?.items ?? []).map(({ name, zone }) => ({
     value: name,
     label: name,
-    description: `${formatZone(zone)} zone`,
+    description: formatZoneTitle(zone),
   }));
   const zoneLabel = options.find(({ value }) => value === stateName)?.description;
 

@@ -28,7 +28,7 @@ export function ConsumerRow({ consumer, onGreet, isGreetingDisabled }: Props) {
     <View style={styles.row}>
       <SpringPressable
         aria-label={facts.filter(Boolean).join(", ")}
-        onPress={() => router.push(`/consumers/${id}`)}
+        onPress={() => router.navigate(`/consumers/${id}`)}
         style={styles.content}
       >
         <Avatar name={name} />

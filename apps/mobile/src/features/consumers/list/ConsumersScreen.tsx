@@ -43,7 +43,7 @@ export function ConsumersScreen() {
   const addAction = {
     label: "Add consumer",
     icon: "person-add-outline",
-    onPress: () => router.push("/consumers/new"),
+    onPress: () => router.navigate("/consumers/new"),
     isDisabled: isOffline,
   } as const;
 

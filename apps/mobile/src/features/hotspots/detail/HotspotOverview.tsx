@@ -6,7 +6,7 @@ import { formatDateRange } from "@/lib/dates";
 import { formatNumber } from "@/lib/numbers";
 import type { DateRange } from "@/lib/periods";
 import { joinFacts } from "@/lib/text";
-import { formatZone } from "@/lib/zones";
+import { formatZoneTitle } from "@/lib/zones";
 import { spacing } from "@/theme";
 import { formatHotspotName, formatRadius, formatStatusCounts } from "../hotspotText";
 import { TopValuesCard } from "./TopValuesCard";
@@ -19,7 +19,7 @@ type Props = { hotspot: HotspotDetailResponse; range: DateRange };
 export function HotspotOverview({ hotspot, range }: Props) {
   const name = formatHotspotName(hotspot);
   const region = hotspot.state === name ? null : hotspot.state;
-  const zone = hotspot.zone ? `${formatZone(hotspot.zone)} zone` : formatZone(null);
+  const zone = formatZoneTitle(hotspot.zone);
 
   return (
     <View style={styles.overview}>

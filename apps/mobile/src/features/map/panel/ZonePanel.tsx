@@ -103,7 +103,7 @@ function ZoneList({
             zone={null}
             reportCount={zoneMap.outsideIndiaCount}
             maxCount={maxCount}
-            onPress={navigation.openOutsideIndia}
+            onPress={() => navigation.openZone(null)}
           />
         )}
       </RowGroup>

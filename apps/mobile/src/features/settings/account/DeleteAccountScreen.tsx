@@ -66,7 +66,7 @@ export function DeleteAccountScreen() {
                 tone="warning"
                 title="You’re the only admin"
                 message="Make someone else an admin, or remove the other members, before you go."
-                action={{ label: "Open Team", onPress: () => router.push("/settings/team") }}
+                action={{ label: "Open Team", onPress: () => router.navigate("/settings/team") }}
               />
             )}
             <Card label="What happens" labelTone="danger" padding="horizontal">

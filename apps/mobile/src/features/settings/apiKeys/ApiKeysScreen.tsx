@@ -52,7 +52,7 @@ export function ApiKeysScreen() {
           <Button
             label="Create a key"
             icon="add"
-            onPress={() => router.push("/settings/api-keys/new")}
+            onPress={() => router.navigate("/settings/api-keys/new")}
             isDisabled={isOffline}
             isFlexible
           />

@@ -42,7 +42,7 @@ export function TeamScreen() {
           <Button
             label="Invite a teammate"
             icon="person-add-outline"
-            onPress={() => router.push("/settings/invite")}
+            onPress={() => router.navigate("/settings/invite")}
             isDisabled={isOffline}
             isFlexible
           />
