@@ -98,7 +98,7 @@ test("empty, gone, loading and error", async ({ page, admin, consumerApi }) => {
   await captureWithText(page, "gone", "No longer a hotspot");
   await failApi(page, /^\/hotspots/);
   await openApp(page, admin, hotspotRoute);
-  await captureWithText(page, "error", "The hotspot didn’t load");
+  await captureWithText(page, "error", "Couldn’t load this hotspot");
   await stallApi(page, /^\/hotspots/);
   await openApp(page, admin, hotspotRoute);
   await expect(page.getByRole("heading", { name: "Hotspot" })).toBeVisible();

@@ -29,6 +29,11 @@ function scheduleInvalidation(tags: ApiTag[]): void {
   invalidateHotspots(tags.filter((tag) => tag === "hotspots"));
 }
 
+/** Refetches what a change made on this phone affects, without waiting for its event. */
+export function invalidateAffectedQueries(type: ServerEventType): Promise<void> {
+  return invalidateTags(...TAGS_BY_EVENT_TYPE[type]);
+}
+
 /** Refetches what `event` changed and tells the subscribers, however the event arrived. */
 export function dispatchServerEvent(event: ServerEvent): void {
   // A newer server may send types that this version of the app does not know.

@@ -10,7 +10,7 @@ export * from "./ChangeIndicator";
 export * from "./Chip";
 export * from "./ChipRow";
 export * from "./ConfirmDialog";
-export * from "./DateField";
+export * from "./DateRangeFields";
 export * from "./DateTimeField";
 export * from "./Divider";
 export * from "./Dot";

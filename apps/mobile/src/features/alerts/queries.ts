@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { getErrorMessage, invalidateTags, queryClient, useCursorList } from "@/api";
+import { invalidateAffectedQueries, queryClient, showErrorToast, useCursorList } from "@/api";
 import type { ListAlertsData } from "@/api/generated";
 import {
   getAlertQueryKey,
@@ -11,10 +11,6 @@ import { showToast } from "@/components";
 import { formatStatusChange } from "./alertStatuses";
 
 export type AlertQuery = NonNullable<ListAlertsData["query"]>;
-
-export function showErrorToast(error: unknown) {
-  showToast({ tone: "error", message: getErrorMessage(error) });
-}
 
 export function useAlertList(query: AlertQuery) {
   return useCursorList(listAlertsInfiniteOptions({ query }), {
@@ -52,5 +48,5 @@ export function useMarkAllRead() {
 }
 
 export function invalidateAlertQueries() {
-  return invalidateTags("alerts", "dashboard", "reports", "hotspots");
+  return invalidateAffectedQueries("alert.updated");
 }

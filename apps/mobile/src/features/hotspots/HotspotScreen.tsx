@@ -83,7 +83,7 @@ export function HotspotScreen() {
         <QueryView
           query={query}
           skeleton={<HotspotSkeleton />}
-          errorTitle="The hotspot didn’t load"
+          errorTitle="Couldn’t load this hotspot"
         >
           {(hotspot) => (
             <PagedList
@@ -94,7 +94,7 @@ export function HotspotScreen() {
               ListHeaderComponent={<HotspotOverview hotspot={hotspot} range={range} />}
               refreshControl={<RefreshIndicator refreshing={isRefreshing} onRefresh={onRefresh} />}
               skeleton={<SkeletonList rowCount={3} />}
-              errorTitle="The reports didn’t load"
+              errorTitle="Couldn’t load the reports"
               empty={null}
             />
           )}

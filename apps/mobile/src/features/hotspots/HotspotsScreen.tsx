@@ -67,7 +67,7 @@ export function HotspotsScreen() {
           ) : null
         }
         skeleton={<SkeletonList />}
-        errorTitle="Hotspots didn’t load"
+        errorTitle="Couldn’t load the hotspots"
         empty={
           <EmptyState
             icon="shield-checkmark-outline"

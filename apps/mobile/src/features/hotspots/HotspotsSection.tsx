@@ -39,7 +39,7 @@ export function HotspotsSection() {
       <QueryView
         query={query}
         skeleton={<SkeletonList rowCount={3} />}
-        errorTitle="Hotspots didn’t load"
+        errorTitle="Couldn’t load the hotspots"
       >
         {({ items, totalCount, range }) => (
           <RowGroup>

@@ -4,15 +4,14 @@ import { colors, spacing } from "@/theme";
 import { fitBounds, toViewPoint } from "./geometry/camera";
 import { INDIA_BOUNDS } from "./geometry/outlines";
 import { ZoneLayer } from "./outline/ZoneLayer";
-import type { ZoneRisk } from "./zoneTints";
+import { NO_ZONE_RISKS, type ZoneRisk } from "./zoneTints";
 
 const ASPECT_RATIO = 0.88;
-const NO_ZONES: readonly ZoneRisk[] = [];
 
 type Props = { height: number; zones?: readonly ZoneRisk[]; location?: Coordinate };
 
 /** A decorative map of all India, tinted by `zones` and with a dot at `location`. */
-export function IndiaThumbnail({ height, zones = NO_ZONES, location }: Props) {
+export function IndiaThumbnail({ height, zones = NO_ZONE_RISKS, location }: Props) {
   const size = { width: Math.round(height * ASPECT_RATIO), height };
   const camera = fitBounds(INDIA_BOUNDS, size, { padding: spacing.xxs });
   const point = location && toViewPoint(location, camera, size);

@@ -7,13 +7,12 @@ import { IndiaThumbnail } from "./IndiaThumbnail";
 import { ScaleBar } from "./outline/ScaleBar";
 import { ZoneLayer } from "./outline/ZoneLayer";
 import { useLayoutSize } from "./useLayoutSize";
-import type { ZoneRisk } from "./zoneTints";
+import { NO_ZONE_RISKS } from "./zoneTints";
 
 // The outlines have no streets, so a lone point is shown with enough coast and border to locate it.
 const SINGLE_POINT_ZOOM = 4.6;
 const MAX_ZOOM = 14;
 const MAX_THUMBNAIL_HEIGHT = 104;
-const NO_ZONES: readonly ZoneRisk[] = [];
 
 type Props = { points: readonly Coordinate[]; height: number; label?: string };
 
@@ -46,7 +45,13 @@ function FittedPoints({ points, size }: { points: readonly Coordinate[]; size: S
   return (
     <>
       <Svg {...size} style={StyleSheet.absoluteFill}>
-        <ZoneLayer zones={NO_ZONES} camera={camera} size={size} fillOpacity={0.4} strokeWidth={1} />
+        <ZoneLayer
+          zones={NO_ZONE_RISKS}
+          camera={camera}
+          size={size}
+          fillOpacity={0.4}
+          strokeWidth={1}
+        />
         {circles.map(({ key, x, y }) => (
           <Circle key={key} cx={x} cy={y} r={14} fill={withOpacity(colors.danger, 0.16)} />
         ))}

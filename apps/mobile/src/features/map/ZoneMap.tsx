@@ -13,13 +13,12 @@ import { type MapFilter, useRankedHotspots, useViewportMarkers } from "./queries
 import { StreetZoneMap } from "./street/StreetZoneMap";
 import { useMapCamera } from "./useMapCamera";
 import type { MapNavigation } from "./useMapNavigation";
-import type { ZoneRisk } from "./zoneTints";
+import { NO_ZONE_RISKS } from "./zoneTints";
 
 const ZOOM_RANGE = { min: 2.5, max: MAX_ZOOM };
 const VIEWPORT_MARGIN = 2 * sizes.touchTarget;
 /** The space kept for Google's logo or the scale bar. */
 const CAPTION_HEIGHT = 40;
-const NO_ZONES: readonly ZoneRisk[] = [];
 
 export type ZoneMapHandle = { showAllIndia: () => void };
 
@@ -77,7 +76,7 @@ export function ZoneMap({ ref, filter, overview, navigation, viewSize, ...props 
   }
 
   const canvasProps: MapCanvasProps = {
-    zones: overview?.zones ?? NO_ZONES,
+    zones: overview?.zones ?? NO_ZONE_RISKS,
     markers,
     hotspots,
     targetCamera: target,

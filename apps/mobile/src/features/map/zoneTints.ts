@@ -5,6 +5,8 @@ import { ZONE_OUTLINES, type ZoneOutline } from "./geometry/outlines";
 export type ZoneRisk = { zone: Zone; riskLevel: RiskLevel };
 export type TintedZone = ZoneOutline & ZoneRisk & { fillColor: string; strokeColor: string };
 
+export const NO_ZONE_RISKS: readonly ZoneRisk[] = [];
+
 const DRAW_ORDER: readonly RiskLevel[] = ["none", "low", "medium", "high"];
 
 /** Returns every zone, lowest risk first, so that a shared border takes the higher risk's colour. */

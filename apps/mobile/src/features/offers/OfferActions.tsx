@@ -5,10 +5,10 @@ import { ignoreNotFound, useIsOffline } from "@/api";
 import { deleteOffer, type OfferResponse, publishOffer, withdrawOffer } from "@/api/generated";
 import { Button, ConfirmDialog, showToast } from "@/components";
 import { showOfferError } from "./offerErrors";
-import { cacheOffer, forgetOffer, invalidateOffers, shouldRetryWrite } from "./offerQueries";
 import { isPublished } from "./offerStatus";
 import { SAVED_MESSAGES } from "./offerText";
 import { PublishDialog } from "./PublishDialog";
+import { cacheOffer, forgetOffer, invalidateOffers, shouldRetryWrite } from "./queries";
 
 type Command = "publish" | "withdraw" | "delete";
 

@@ -6,8 +6,8 @@ import { useNow } from "@/lib/useNow";
 import { OfferActions } from "./OfferActions";
 import { OfferDetails } from "./OfferDetails";
 import { OfferSkeleton } from "./OfferSkeleton";
-import { useOffer, useOfferSummary } from "./offerQueries";
 import { advanceOffer } from "./offerStatus";
+import { useOffer, useOfferSummary } from "./queries";
 
 export function OfferDetailScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();

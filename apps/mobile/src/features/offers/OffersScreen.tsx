@@ -10,8 +10,8 @@ import { useNow } from "@/lib/useNow";
 import { spacing } from "@/theme";
 import { OfferCard } from "./OfferCard";
 import { OfferSkeleton } from "./OfferSkeleton";
-import { invalidateOffers } from "./offerQueries";
 import { advanceOffer } from "./offerStatus";
+import { invalidateOffers } from "./queries";
 import { StatusFilter } from "./StatusFilter";
 
 export function OffersScreen() {

@@ -2,8 +2,8 @@ import type { OfferStatus } from "@/api/generated";
 import { Chip, ChipRow } from "@/components";
 import { formatNumber } from "@/lib/numbers";
 import { joinFacts } from "@/lib/text";
-import { useOfferSummary } from "./offerQueries";
 import { OFFER_STATUSES, STATUS_DISPLAYS } from "./offerStatus";
+import { useOfferSummary } from "./queries";
 
 type Props = { status: OfferStatus | undefined; onChange: (status?: OfferStatus) => void };
 

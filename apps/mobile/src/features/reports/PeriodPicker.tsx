@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Card, Chip, ChipRow, DateField, IconButton, Notice, Text } from "@/components";
+import { Card, Chip, ChipRow, DateRangeFields, IconButton, Notice, Text } from "@/components";
 import { formatDateRange } from "@/lib/dates";
 import {
   changePeriodKind,
@@ -15,8 +15,6 @@ import {
 } from "@/lib/periods";
 import { formatCount } from "@/lib/text";
 import { spacing } from "@/theme";
-
-const DATE_FIELD_MIN_WIDTH = 150;
 
 type Props = { period: Period; onChange: (period: Period) => void };
 
@@ -35,7 +33,9 @@ export function PeriodPicker({ period, onChange, children }: Props & { children?
           />
         ))}
       </ChipRow>
-      {period.kind === "custom" && <CustomDates period={period} onChange={onChange} />}
+      {period.kind === "custom" && (
+        <DateRangeFields range={period} onChange={(range) => onChange({ ...period, ...range })} />
+      )}
       {rangeError ? (
         <Notice tone="danger" message={rangeError} />
       ) : (
@@ -44,24 +44,6 @@ export function PeriodPicker({ period, onChange, children }: Props & { children?
           {children}
         </Card>
       )}
-    </View>
-  );
-}
-
-function CustomDates({ period, onChange }: Props) {
-  const renderField = (label: string, name: "from" | "to") => (
-    <View style={styles.date}>
-      <DateField
-        label={label}
-        value={period[name]}
-        onChange={(date) => date && onChange({ ...period, [name]: date })}
-      />
-    </View>
-  );
-  return (
-    <View style={styles.dates}>
-      {renderField("From", "from")}
-      {renderField("To", "to")}
     </View>
   );
 }
@@ -96,8 +78,6 @@ function PeriodArrows({ period, onChange }: Props) {
 
 const styles = StyleSheet.create({
   picker: { gap: spacing.md },
-  dates: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
-  date: { flexGrow: 1, flexBasis: DATE_FIELD_MIN_WIDTH },
   arrows: {
     flexDirection: "row",
     alignItems: "center",

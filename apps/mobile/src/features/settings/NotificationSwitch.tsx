@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
-import { getErrorMessage, invalidateTags, useIsOffline } from "@/api";
+import { invalidateTags, showErrorToast, useIsOffline } from "@/api";
 import { updateOwnMemberMutation } from "@/api/generated/@tanstack/react-query.gen";
-import { SwitchRow, showToast } from "@/components";
+import { SwitchRow } from "@/components";
 import { useSession } from "@/features/session";
 
 export function NotificationSwitch() {
@@ -10,7 +10,7 @@ export function NotificationSwitch() {
   const update = useMutation({
     ...updateOwnMemberMutation(),
     onSuccess: () => invalidateTags("auth"),
-    onError: (error) => showToast({ tone: "error", message: getErrorMessage(error) }),
+    onError: showErrorToast,
   });
   const pendingValue = update.isPending ? update.variables.body.notificationsEnabled : null;
 

@@ -4,12 +4,13 @@ import Swipeable, {
   type SwipeableMethods,
   SwipeDirection,
 } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { showErrorToast } from "@/api";
 import type { AlertResponse } from "@/api/generated";
 import { Icon, type IconName, SpringPressable, Text } from "@/components";
 import { colors, radii, spacing, type Tone, tones } from "@/theme";
 import { AlertRow } from "../AlertRow";
 import { NEXT_STATUSES, STATUS_DISPLAYS } from "../alertStatuses";
-import { showErrorToast, useSetAlertRead, useTriageAlert } from "../queries";
+import { useSetAlertRead, useTriageAlert } from "../queries";
 
 type RowAction = { label: string; icon: IconName; tone: Tone; perform: () => void };
 

@@ -1,6 +1,5 @@
-import { router } from "expo-router";
-import { QueryBanner, QueryView } from "@/api";
-import { Screen, ScreenHeader, SkeletonList } from "@/components";
+import { FormLoader } from "@/api";
+import { SkeletonList } from "@/components";
 import { AdminOnly } from "@/features/session";
 import { useRouteConsumer } from "../useRouteConsumer";
 import { ConsumerForm } from "./ConsumerForm";
@@ -12,23 +11,14 @@ export function EditConsumerScreen() {
 
   return (
     <AdminOnly>
-      {query.data ? (
-        <ConsumerForm title={TITLE} consumer={query.data} />
-      ) : (
-        <Screen
-          layout="scroll"
-          header={<ScreenHeader title={TITLE} onBack={router.back} />}
-          banner={<QueryBanner />}
-        >
-          <QueryView
-            query={query}
-            skeleton={<SkeletonList rowCount={7} leadingSize={0} />}
-            errorTitle="Couldn’t load this consumer"
-          >
-            {() => null}
-          </QueryView>
-        </Screen>
-      )}
+      <FormLoader
+        title={TITLE}
+        query={query}
+        skeleton={<SkeletonList rowCount={7} leadingSize={0} />}
+        errorTitle="Couldn’t load this consumer"
+      >
+        {(consumer) => <ConsumerForm title={TITLE} consumer={consumer} />}
+      </FormLoader>
     </AdminOnly>
   );
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useMutation } from "@tanstack/react-query";
 import { useForm } from "react-hook-form";
-import { getApiError, getErrorMessage, invalidateTags, queryClient } from "@/api";
+import { getApiError, invalidateTags, queryClient, showErrorToast } from "@/api";
 import { type ConsumerResponse, createConsumer, updateConsumer } from "@/api/generated";
 import { getConsumerQueryKey } from "@/api/generated/@tanstack/react-query.gen";
 import { showToast } from "@/components";
@@ -46,7 +46,7 @@ export function useConsumerForm(
   function showSaveError(error: unknown) {
     const { code = "", fieldErrors } = getApiError(error) ?? {};
     const fieldNames = Object.keys(fieldErrors ?? {}).filter(isFieldName);
-    if (fieldNames.length === 0) showToast({ tone: "error", message: getErrorMessage(error) });
+    if (fieldNames.length === 0) showErrorToast(error);
     for (const name of fieldNames) {
       const message = DUPLICATE_MESSAGES[code] ?? INVALID_FIELD_MESSAGES[name];
       form.setError(name, { type: code, message }, { shouldFocus: true });

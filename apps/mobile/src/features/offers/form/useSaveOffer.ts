@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { createOffer, publishOffer, updateOffer } from "@/api/generated";
-import { cacheOffer, invalidateOffers, shouldRetryWrite } from "../offerQueries";
+import { cacheOffer, invalidateOffers, shouldRetryWrite } from "../queries";
 import type { OfferFormValues } from "./offerFormValues";
 
 type SaveRequest = { values: OfferFormValues; isPublishing: boolean };

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { forgetQuery, invalidateTags, isUnreachableError, queryClient } from "@/api";
+import { forgetQuery, invalidateAffectedQueries, isUnreachableError, queryClient } from "@/api";
 import type { OfferResponse } from "@/api/generated";
 import {
   getOfferOptions,
@@ -13,7 +13,7 @@ import { DAY_MS } from "@/lib/indiaTime";
 const MAX_TIMER_DELAY_MS = DAY_MS;
 
 export function invalidateOffers(): void {
-  void invalidateTags("offers", "dashboard");
+  void invalidateAffectedQueries("offer.updated");
 }
 
 /** Shows `offer` on its detail screen at once, and refetches the lists. */
