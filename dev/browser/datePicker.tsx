@@ -1,4 +1,4 @@
-import { createSheetDatePicker, type DateInputProps } from "@/services/createSheetDatePicker";
+import { createSheetDatePicker, type DateInputProps } from "@/components/createSheetDatePicker";
 import { colors, fonts, radii, spacing } from "@/theme";
 
 function BrowserDateInput({ request, onChange }: DateInputProps) {

@@ -35,19 +35,19 @@ export function openEventSocket(options: EventSocketOptions): () => void {
   }
 
   // Handlers are detached first, because a dead connection can report its close minutes later.
-  function disconnect() {
+  function closeSocket() {
     clearTimeout(timer);
     socket.onopen = socket.onmessage = socket.onclose = null;
     socket.close();
   }
 
   function scheduleReconnect() {
-    disconnect();
+    closeSocket();
     options.onDisconnect();
     const delayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
     failureCount += 1;
     // The jitter spreads the reconnections that follow a server restart.
-    setTimer(connect, delayMs * (0.5 + Math.random() / 2));
+    setTimer(connectSocket, delayMs * (0.5 + Math.random() / 2));
   }
 
   function sendPing() {
@@ -69,7 +69,7 @@ export function openEventSocket(options: EventSocketOptions): () => void {
     if (code === SESSION_ENDED_CLOSE_CODE) options.onSessionEnd();
   }
 
-  function connect() {
+  function connectSocket() {
     socket = new WebSocket(options.url);
     socket.onopen = () => socket.send(JSON.stringify({ token: options.token }));
     socket.onmessage = ({ data }) => handleMessage(JSON.parse(data));
@@ -77,6 +77,6 @@ export function openEventSocket(options: EventSocketOptions): () => void {
     setTimer(scheduleReconnect, REPLY_TIMEOUT_MS);
   }
 
-  connect();
-  return disconnect;
+  connectSocket();
+  return closeSocket;
 }

@@ -17,7 +17,6 @@ export type Action = {
 
 type Props = Action & {
   variant?: keyof typeof VARIANT_TONES;
-  size?: "regular" | "small";
   isBusy?: boolean;
   /** Shares the width of a row with its siblings. */
   isFlexible?: boolean;
@@ -29,26 +28,22 @@ export function Button({
   onPress,
   icon,
   variant = "primary",
-  size = "regular",
   isBusy = false,
   isDisabled = false,
   isFlexible = false,
   accessibilityLabel = label,
 }: Props) {
   const tone = VARIANT_TONES[variant];
-  const isSmall = size === "small";
   return (
     <SpringPressable
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       isDimmedWhenDisabled={!isBusy}
-      hitSlop={isSmall ? (sizes.touchTarget - sizes.chip) / 2 : 0}
       onPress={() => onPress()}
       style={[
         styles.button,
         variant !== "primary" && styles.outlined,
-        isSmall && styles.small,
         isFlexible && styles.flexible,
       ]}
     >
@@ -56,13 +51,8 @@ export function Button({
         <LinearGradient {...accentGradient} style={StyleSheet.absoluteFill} />
       )}
       {isBusy && <ActivityIndicator aria-hidden size="small" color={textColors[tone]} />}
-      {!isBusy && icon && <Icon name={icon} size={isSmall ? 16 : 18} tone={tone} />}
-      <Text
-        variant={isSmall ? "secondaryStrong" : "bodyStrong"}
-        tone={tone}
-        align="center"
-        style={styles.label}
-      >
+      {!isBusy && icon && <Icon name={icon} size={18} tone={tone} />}
+      <Text variant="bodyStrong" tone={tone} align="center" style={styles.label}>
         {label}
       </Text>
     </SpringPressable>
@@ -76,13 +66,12 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.xl,
     paddingVertical: spacing.xs,
     borderRadius: radii.lg,
     overflow: "hidden",
   },
   outlined: { borderWidth: sizes.border, borderColor: colors.borderStrong },
-  small: { minHeight: sizes.chip, borderRadius: radii.md, paddingHorizontal: spacing.md },
   flexible: { flexGrow: 1, maxWidth: "100%", paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 });

@@ -10,9 +10,7 @@ export type DateFieldProps = FieldProps & {
   onChange: (value: string | null) => void;
   minimumDate?: string;
   maximumDate?: string;
-  placeholder?: string;
   isClearable?: boolean;
-  isDisabled?: boolean;
 };
 
 export function DateField({
@@ -20,9 +18,7 @@ export function DateField({
   onChange,
   minimumDate,
   maximumDate,
-  placeholder = "Choose a date",
   isClearable,
-  isDisabled,
   ...fieldProps
 }: DateFieldProps) {
   const { datePicker } = useServices();
@@ -43,10 +39,9 @@ export function DateField({
       <PickerButton
         label={fieldProps.label}
         valueText={value ? formatDate(value) : null}
-        placeholder={placeholder}
+        placeholder="Choose a date"
         icon="calendar-outline"
         hasError={Boolean(fieldProps.error)}
-        isDisabled={isDisabled}
         onPress={pickDate}
         onClear={isClearable ? () => onChange(null) : undefined}
       />

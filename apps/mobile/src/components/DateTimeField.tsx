@@ -6,30 +6,20 @@ import { spacing } from "@/theme";
 import { FieldFrame, type FieldProps } from "./FieldFrame";
 import { PickerButton } from "./PickerButton";
 
-export type DateTimeFieldProps = FieldProps & {
+type Props = FieldProps & {
   /** An ISO 8601 instant, shown and picked in India time. */
   value: string;
   onChange: (value: string) => void;
-  /** YYYY-MM-DD, as is the maximum. */
-  minimumDate?: string;
-  maximumDate?: string;
 };
 
-export function DateTimeField({
-  value,
-  onChange,
-  minimumDate,
-  maximumDate,
-  ...fieldProps
-}: DateTimeFieldProps) {
+export function DateTimeField({ value, onChange, ...fieldProps }: Props) {
   const { datePicker } = useServices();
   const { label, error } = fieldProps;
   const date = toIndiaDate(value);
   const time = toIndiaTime(value).format("HH:mm");
 
   async function pickDate() {
-    const request = { title: label, value: date, minimumDate, maximumDate };
-    const pickedDate = await datePicker.pick({ mode: "date", ...request });
+    const pickedDate = await datePicker.pick({ mode: "date", title: label, value: date });
     if (pickedDate) onChange(toInstant(pickedDate, time));
   }
 

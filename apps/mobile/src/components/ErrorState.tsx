@@ -1,24 +1,16 @@
 import { Button } from "./Button";
-import type { IconName } from "./Icon";
 import { StateMessage } from "./StateMessage";
 
 type Props = {
-  icon?: IconName;
   title?: string;
   message: string;
   onRetry?: () => void;
   isRetrying?: boolean;
 };
 
-export function ErrorState({
-  icon = "alert-circle-outline",
-  title = "This didn’t load",
-  message,
-  onRetry,
-  isRetrying,
-}: Props) {
+export function ErrorState({ title = "Couldn’t load this", message, onRetry, isRetrying }: Props) {
   return (
-    <StateMessage icon={icon} tone="warning" title={title} message={message}>
+    <StateMessage icon="alert-circle-outline" tone="warning" title={title} message={message}>
       {onRetry && (
         <Button
           variant="outlined"

@@ -2,18 +2,22 @@ import { StyleSheet, View } from "react-native";
 import { colors, radii, type Tone, tones } from "@/theme";
 import { Icon, type IconName } from "./Icon";
 
-type Props = { icon: IconName; tone?: Tone; size?: number };
+const SIZE = 36;
 
-export function IconTile({ icon, tone = "accent", size = 36 }: Props) {
+type Props = { icon: IconName; tone?: Tone };
+
+export function IconTile({ icon, tone = "accent" }: Props) {
   return (
-    <View style={[styles.tile, { width: size, height: size }]}>
-      <Icon name={icon} size={size / 2} color={tones[tone].foreground} />
+    <View style={styles.tile}>
+      <Icon name={icon} size={SIZE / 2} color={tones[tone].foreground} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   tile: {
+    width: SIZE,
+    height: SIZE,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.md,

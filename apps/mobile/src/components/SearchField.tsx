@@ -28,21 +28,21 @@ export function SearchField({ placeholder, value, onSearch, debounceMs = 300 }: 
     }
   }
 
-  function search(nextQuery: string) {
+  function applyQuery(nextQuery: string) {
     setLastQuery(nextQuery);
     onSearch(nextQuery);
   }
-  const searchAfterDebounce = useEffectEvent(search);
+  const applyDebouncedQuery = useEffectEvent(applyQuery);
 
   useEffect(() => {
     if (query === lastQuery) return;
-    const timer = setTimeout(() => searchAfterDebounce(query), debounceMs);
+    const timer = setTimeout(() => applyDebouncedQuery(query), debounceMs);
     return () => clearTimeout(timer);
   }, [query, lastQuery, debounceMs]);
 
   function clearText() {
     setText("");
-    search("");
+    applyQuery("");
   }
 
   return (
@@ -53,7 +53,7 @@ export function SearchField({ placeholder, value, onSearch, debounceMs = 300 }: 
       icon="search-outline"
       value={text}
       onChangeText={setText}
-      onSubmitEditing={() => search(query)}
+      onSubmitEditing={() => applyQuery(query)}
       maxLength={MAX_QUERY_LENGTH}
       autoCapitalize="none"
       autoCorrect={false}

@@ -5,7 +5,7 @@ import { ConfirmDialog } from "./ConfirmDialog";
 
 /**
  * Asks before the screen is left while `isDirty`. Render `discardPrompt`, and after a save
- * navigate through `leave`, which skips the question.
+ * navigate through `leaveScreen`, which skips the question.
  */
 export function useDiscardPrompt(isDirty: boolean) {
   const navigation = useNavigation();
@@ -19,13 +19,13 @@ export function useDiscardPrompt(isDirty: boolean) {
     exit?.navigate();
   }, [exit]);
 
-  function leave(navigate: () => void) {
+  function leaveScreen(navigate: () => void) {
     setExit({ navigate });
   }
 
   function discardChanges() {
     setBlockedAction(null);
-    if (blockedAction) leave(() => navigation.dispatch(blockedAction));
+    if (blockedAction) leaveScreen(() => navigation.dispatch(blockedAction));
   }
 
   const discardPrompt = (
@@ -41,5 +41,5 @@ export function useDiscardPrompt(isDirty: boolean) {
     />
   );
 
-  return { discardPrompt, leave };
+  return { discardPrompt, leaveScreen };
 }

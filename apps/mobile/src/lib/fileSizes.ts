@@ -1,6 +1,6 @@
 import { formatCount } from "./text";
 
-export const BYTES_PER_KB = 1024;
+const BYTES_PER_KB = 1024;
 export const BYTES_PER_MB = 1024 * BYTES_PER_KB;
 
 /** "512 bytes", "48 KB" or "2.3 MB", in the binary units that the upload limits use. */

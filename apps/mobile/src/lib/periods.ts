@@ -5,7 +5,7 @@ import { formatCount, joinFacts } from "./text";
 
 const CALENDAR_KINDS = ["month", "quarter", "halfYear"] as const;
 export const PERIOD_KINDS = [...CALENDAR_KINDS, "custom"] as const;
-export const MAX_RANGE_DAYS = 366;
+const MAX_RANGE_DAYS = 366;
 
 export type CalendarPeriodKind = (typeof CALENDAR_KINDS)[number];
 export type PeriodKind = (typeof PERIOD_KINDS)[number];

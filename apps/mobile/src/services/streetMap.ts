@@ -7,7 +7,7 @@ export type MapCamera = Coordinate & { zoom: number };
 
 export const WORLD_SIZE = 256;
 
-export type StreetMapPolygon = {
+type StreetMapPolygon = {
   key: string;
   coordinates: readonly Coordinate[];
   fillColor: string;

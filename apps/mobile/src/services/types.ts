@@ -17,7 +17,7 @@ export type TokenStorage = {
 
 export type PushTarget = { type: "alert" | "hotspot"; id: string };
 export type PushMessage = { title: string; body: string; target: PushTarget | null };
-export type Unsubscribe = () => void;
+type Unsubscribe = () => void;
 
 export type PushService = {
   /** Asks for permission and resolves to the device token, or null when push is unavailable. */
@@ -43,7 +43,7 @@ export type FilePicker = {
   pickImage(): Promise<PickedFile | null>;
 };
 
-export type DownloadRequest = {
+type DownloadRequest = {
   url: string;
   headers: Record<string, string>;
   fileName: string;

@@ -30,12 +30,8 @@ let location = { pathname: "/", params: {} };
 export const getPathname = () => location.pathname;
 export const getSearchParams = () => location.params;
 
-export function useLocationRecorder(): void {
-  location = { pathname: usePathname(), params: useGlobalSearchParams() };
-}
-
 function Layout() {
-  useLocationRecorder();
+  location = { pathname: usePathname(), params: useGlobalSearchParams() };
   return (
     <MemberSessionProvider>
       <OverlayProvider>

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import type { AlertDetailResponse } from "@/api/generated";
 import { apiError, fakeApi, getPathname, renderScreen } from "@/testing";
-import { buildAlert } from "@/testing/buildAlert";
 import { AlertDetailScreen } from "./AlertDetailScreen";
+import { buildAlert } from "./testData";
 
 async function renderAlert(
   overrides: Partial<AlertDetailResponse> = {},

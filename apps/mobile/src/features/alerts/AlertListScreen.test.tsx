@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { fakeApi, renderScreen } from "@/testing";
-import { buildAlert } from "@/testing/buildAlert";
 import { AlertListScreen } from "./AlertListScreen";
+import { buildAlert } from "./testData";
 
 beforeEach(() => fakeApi.on("GET /alerts", { items: [buildAlert()], nextCursor: null }));
 

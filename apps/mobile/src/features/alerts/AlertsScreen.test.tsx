@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import type { AlertResponse } from "@/api/generated";
-import { usePushPermissionStore } from "@/features/notifications/usePushRegistration";
+import { usePushPermissionStore } from "@/features/push/usePushRegistration";
 import { apiError, fakeApi, getPathname, renderScreen, SCREEN_PATH } from "@/testing";
-import { buildAlert } from "@/testing/buildAlert";
 import { AlertsScreen } from "./AlertsScreen";
+import { buildAlert } from "./testData";
 
 function serveAlerts(items: AlertResponse[], unreadAlertCount = 0) {
   fakeApi.on("GET /alerts", { items, nextCursor: null });

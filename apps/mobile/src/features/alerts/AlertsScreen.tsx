@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { invalidateTags, QueryBanner, useIsOffline, useRefetchOnFocus } from "@/api";
 import { getUnreadAlertCountOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { RoundButton, Screen, ScreenHeader, SearchField, Text } from "@/components";
-import { NotificationPermissionPrompt } from "@/features/notifications/NotificationPermissionPrompt";
+import { NotificationPermissionPrompt } from "@/features/push/NotificationPermissionPrompt";
 import { spacing } from "@/theme";
 import { AlertFeed, type AlertFeedRef } from "./feed/AlertFeed";
 import { FeedEmptyState } from "./feed/FeedEmptyState";

@@ -15,14 +15,15 @@ type Props = {
 
 export function EvidenceSheet({ isVisible, onClose, alertIds, children }: Props) {
   const [includeReporterDetails, setIncludeReporterDetails] = useState(false);
-  const { readyPack, isBuilding, isSharing, errorText, create, share, reset } = useEvidencePack();
+  const { readyPack, isBuilding, isSharing, errorMessage, createPack, sharePack, resetPack } =
+    useEvidencePack();
   const isOffline = useIsOffline();
 
   function closeSheet() {
     onClose();
     // A build goes on while the sheet is closed. A finished pack would go out of date.
     if (isBuilding) return;
-    reset();
+    resetPack();
     setIncludeReporterDetails(false);
   }
 
@@ -30,7 +31,7 @@ export function EvidenceSheet({ isVisible, onClose, alertIds, children }: Props)
     <Button
       label="Share pack"
       icon="share-outline"
-      onPress={() => share(readyPack)}
+      onPress={() => sharePack(readyPack)}
       isBusy={isSharing}
       isDisabled={isOffline}
       isFlexible
@@ -38,7 +39,7 @@ export function EvidenceSheet({ isVisible, onClose, alertIds, children }: Props)
   ) : (
     <Button
       label="Create pack"
-      onPress={() => create({ alertIds, includeReporterDetails })}
+      onPress={() => createPack({ alertIds, includeReporterDetails })}
       isBusy={isBuilding}
       isDisabled={isOffline || alertIds.length === 0}
       isFlexible
@@ -47,7 +48,7 @@ export function EvidenceSheet({ isVisible, onClose, alertIds, children }: Props)
 
   return (
     <Sheet isVisible={isVisible} onClose={closeSheet} title="Evidence pack" footer={footer}>
-      {errorText && <Notice tone="danger" message={errorText} />}
+      {errorMessage && <Notice tone="danger" message={errorMessage} />}
       {isOffline && <Notice tone="warning" message="You’re offline. Reconnect to get the pack." />}
       {readyPack && <ReadyPack pack={readyPack} />}
       {isBuilding && <BuildingPack />}

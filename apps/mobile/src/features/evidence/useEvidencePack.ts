@@ -36,19 +36,19 @@ export function useEvidencePack() {
   const isExpired = isNotFound(query.error);
   const pack = isExpired ? undefined : (query.data ?? creation.data);
 
-  function getErrorText(): string | null {
+  function getFailureMessage(): string | null {
     if (creation.error) return getErrorMessage(creation.error);
     if (isExpired) return "That pack is no longer stored. Create it again.";
     if (pack?.status === "failed") return "The pack couldn’t be built. Try again.";
     return sharing.error ? "The pack couldn’t be downloaded. Try again." : null;
   }
 
-  function reset() {
+  function resetPack() {
     creation.reset();
     sharing.reset();
   }
 
-  function create(body: EvidenceExportInput) {
+  function createPack(body: EvidenceExportInput) {
     sharing.reset();
     creation.mutate({ body });
   }
@@ -57,9 +57,9 @@ export function useEvidencePack() {
     readyPack: pack?.status === "ready" ? pack : undefined,
     isBuilding: creation.isPending || pack?.status === "pending",
     isSharing: sharing.isPending,
-    errorText: getErrorText(),
-    create,
-    share: sharing.mutate,
-    reset,
+    errorMessage: getFailureMessage(),
+    createPack,
+    sharePack: sharing.mutate,
+    resetPack,
   };
 }

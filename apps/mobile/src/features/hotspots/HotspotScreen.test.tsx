@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { apiError, fakeApi, getPathname, renderScreen } from "@/testing";
 import { HotspotScreen } from "./HotspotScreen";
 import { getRecentRange } from "./recentRange";
-import { buildHotspot } from "./testing";
+import { buildHotspot } from "./testData";
 
 const params = { id: "h1" };
 

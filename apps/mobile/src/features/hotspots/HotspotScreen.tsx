@@ -44,8 +44,8 @@ export function HotspotScreen() {
   const isAdmin = useIsAdmin();
   const isOffline = useIsOffline();
 
-  const isGone = isNotFound(query.error);
-  const editableHotspot = isAdmin && !isGone ? query.data : undefined;
+  const isMissing = isNotFound(query.error);
+  const editableHotspot = isAdmin && !isMissing ? query.data : undefined;
   const closeSheet = () => setVisibleSheet(null);
 
   const footer = editableHotspot && (
@@ -72,7 +72,7 @@ export function HotspotScreen() {
       banner={<QueryBanner query={query} />}
       footer={footer}
     >
-      {isGone ? (
+      {isMissing ? (
         <EmptyState
           icon="shield-checkmark-outline"
           title="No longer a hotspot"

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { fakeApi, renderScreen } from "@/testing";
 import { HotspotsScreen } from "./HotspotsScreen";
 import { getRecentRange } from "./recentRange";
-import { buildHotspot } from "./testing";
+import { buildHotspot } from "./testData";
 
 test("a longer period lists its own hotspots", async () => {
   fakeApi.on("GET /hotspots", ({ query }) => ({

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { apiError, fakeApi, getPathname, getSearchParams, renderScreen } from "@/testing";
 import { HotspotsSection } from "./HotspotsSection";
 import { getRecentRange } from "./recentRange";
-import { buildHotspot } from "./testing";
+import { buildHotspot } from "./testData";
 
 const items = [buildHotspot(), buildHotspot({ id: "h2", city: "Kanpur", isIncreasing: false })];
 

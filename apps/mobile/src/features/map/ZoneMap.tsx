@@ -38,8 +38,8 @@ export function ZoneMap({ ref, filter, overview, navigation, viewSize, ...props 
   const { StreetMap } = useServices().maps;
   const isOffline = useIsOffline();
   const [prefersStreetMap, setPrefersStreetMap] = useState(true);
-  const { home, target, current, moveTo, setCurrent } = useMapCamera(viewSize);
-  useImperativeHandle(ref, () => ({ showAllIndia: () => moveTo(home) }), [moveTo, home]);
+  const { home, target, current, moveCamera, setCurrentCamera } = useMapCamera(viewSize);
+  useImperativeHandle(ref, () => ({ showAllIndia: () => moveCamera(home) }), [moveCamera, home]);
 
   const bounds = getViewBounds(current, viewSize, VIEWPORT_MARGIN);
   const markers = useViewportMarkers(filter, bounds, current.zoom, overview?.markers);
@@ -51,7 +51,7 @@ export function ZoneMap({ ref, filter, overview, navigation, viewSize, ...props 
   if (wasStreetMapShown !== isStreetMapShown) {
     // The map that takes over starts where the other one was.
     setWasStreetMapShown(isStreetMapShown);
-    moveTo(current);
+    moveCamera(current);
   }
 
   const handleTileTimeout = useCallback(() => {
@@ -67,12 +67,15 @@ export function ZoneMap({ ref, filter, overview, navigation, viewSize, ...props 
       // The server forms the clusters, so a closer view would show the same one.
       showToast({ tone: "info", message: `${describeMarker(marker)}. Reconnect to see each one.` });
     } else {
-      moveTo(closerCamera);
+      moveCamera(closerCamera);
     }
   }
 
   function changeZoom(levelCount: number) {
-    moveTo({ ...current, zoom: clamp(current.zoom + levelCount, ZOOM_RANGE.min, ZOOM_RANGE.max) });
+    moveCamera({
+      ...current,
+      zoom: clamp(current.zoom + levelCount, ZOOM_RANGE.min, ZOOM_RANGE.max),
+    });
   }
 
   const canvasProps: MapCanvasProps = {
@@ -83,7 +86,7 @@ export function ZoneMap({ ref, filter, overview, navigation, viewSize, ...props 
     zoomRange: ZOOM_RANGE,
     viewSize,
     bottomInset: props.bottomInset,
-    onCameraChange: setCurrent,
+    onCameraChange: setCurrentCamera,
     onZonePress: navigation.openZone,
     onMarkerPress: handleMarkerPress,
     onHotspotPress: navigation.openHotspot,

@@ -9,7 +9,7 @@ export const PERIOD = { from: "2026-04-01", to: "2026-06-30" };
 export const VIEW_SIZE = { width: 390, height: 440 };
 const PANEL_HEIGHT = 340;
 
-export const PUNE_REPORT: MapMarker = {
+const PUNE_REPORT: MapMarker = {
   id: "a1",
   lat: 18.52,
   lng: 73.86,

@@ -22,13 +22,13 @@ export function useMapCamera({ width, height }: Size) {
     setCameras(wasAtHome ? { home, target: home, current: home } : { ...cameras, home });
   }
 
-  const moveTo = useCallback((camera: MapCamera) => {
+  const moveCamera = useCallback((camera: MapCamera) => {
     setCameras((previous) => ({ ...previous, target: { ...camera }, current: camera }));
   }, []);
 
-  const setCurrent = useCallback((current: MapCamera) => {
+  const setCurrentCamera = useCallback((current: MapCamera) => {
     setCameras((previous) => ({ ...previous, current }));
   }, []);
 
-  return { ...cameras, moveTo, setCurrent };
+  return { ...cameras, moveCamera, setCurrentCamera };
 }

@@ -6,7 +6,7 @@ import type { PushMessage } from "@/services";
 import { openPushTarget } from "./openPushTarget";
 
 /** An alert that follows the previous one within this time joins its banner. */
-export const BURST_WINDOW_MS = 3_000;
+const BURST_WINDOW_MS = 3_000;
 
 export function showBanner({ title, body, target }: PushMessage): void {
   showToast({

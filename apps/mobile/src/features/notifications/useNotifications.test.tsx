@@ -1,12 +1,12 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AppState, type AppStateStatus, Platform } from "react-native";
 import { useEventSocket } from "@/api/serverEvents";
+import { NotificationPermissionPrompt } from "@/features/push/NotificationPermissionPrompt";
+import { usePushPermissionStore } from "@/features/push/usePushRegistration";
 import type { PushMessage } from "@/services";
 import { buildSession, fakeApi, getPathname, renderScreen } from "@/testing";
 import { FakeWebSocket } from "@/testing/FakeWebSocket";
-import { NotificationPermissionPrompt } from "./NotificationPermissionPrompt";
 import { useNotifications } from "./useNotifications";
-import { usePushPermissionStore } from "./usePushRegistration";
 
 const PROMPT_TITLE = "Notifications are off on this phone";
 const ALERT_PUSH: PushMessage = { title: "T", body: "B", target: { type: "alert", id: "a1" } };

@@ -1,9 +1,9 @@
 import { useEffect, useState } from "react";
 import { dispatchServerEvent, useServerEvent } from "@/api/serverEvents";
+import { usePushRegistration } from "@/features/push/usePushRegistration";
 import { type PushMessage, useServices } from "@/services";
 import { createAlertAnnouncer, showBanner } from "./banners";
 import { openPushTarget } from "./openPushTarget";
-import { usePushRegistration } from "./usePushRegistration";
 
 // An alert takes the socket event's path, so that it also refreshes screens and has one banner.
 function handleForegroundPush(message: PushMessage): void {

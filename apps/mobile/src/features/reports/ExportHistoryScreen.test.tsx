@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import type { ReportExportResponse } from "@/api/generated";
 import { fakeApi, renderScreen } from "@/testing";
 import { ExportHistoryScreen } from "./ExportHistoryScreen";
-import { buildExport } from "./testing";
+import { buildExport } from "./testData";
 
 const pressButton = async (name: string | RegExp) =>
   fireEvent.press(await screen.findByRole("button", { name }));

@@ -12,7 +12,7 @@ import {
   COUNTERFEIT_Q1,
   Q1,
   SALES_Q1,
-} from "./testing";
+} from "./testData";
 
 const getLastQuery = () => fakeApi.getRequests("GET /reports").at(-1)?.query;
 const pressButton = async (name: string | RegExp) =>

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { fakeApi, renderScreen } from "@/testing";
 import { SalesRecordsScreen } from "./SalesRecordsScreen";
-import { buildSalesReport, buildSlice, Q1 } from "./testing";
+import { buildSalesReport, buildSlice, Q1 } from "./testData";
 
 const SALE = {
   id: "p1",

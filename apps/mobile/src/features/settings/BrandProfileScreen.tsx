@@ -22,13 +22,13 @@ export function BrandProfileScreen() {
 function BrandProfileForm() {
   const { name, category } = useSession().brand;
   const form = useForm({ resolver: zodResolver(brandSchema), defaultValues: { name, category } });
-  const { discardPrompt, leave } = useDiscardPrompt(form.formState.isDirty);
+  const { discardPrompt, leaveScreen } = useDiscardPrompt(form.formState.isDirty);
   const update = useMutation({
     ...updateBrandMutation(),
     async onSuccess() {
       await invalidateTags("auth");
       showToast({ message: "Brand profile saved" });
-      leave(router.back);
+      leaveScreen(router.back);
     },
   });
 

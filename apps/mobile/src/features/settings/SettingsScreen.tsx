@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useIsOffline } from "@/api";
 import { Avatar, Button, Card, ConfirmDialog, IconTile, ListRow, RowGroup } from "@/components";
-import { NotificationPermissionPrompt } from "@/features/notifications/NotificationPermissionPrompt";
+import { NotificationPermissionPrompt } from "@/features/push/NotificationPermissionPrompt";
 import { useIsAdmin, useSession, useSessionQuery, useSignOut } from "@/features/session";
 import { APP_VERSION } from "./appVersion";
 import { NotificationSwitch } from "./NotificationSwitch";

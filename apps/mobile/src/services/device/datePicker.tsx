@@ -1,8 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import dayjs from "dayjs";
 import { Platform, StyleSheet } from "react-native";
+import { createSheetDatePicker, type DateInputProps } from "@/components/createSheetDatePicker";
 import { colors } from "@/theme";
-import { createSheetDatePicker, type DateInputProps } from "../createSheetDatePicker";
 import type { DatePicker, DatePickerRequest } from "../types";
 
 // The pickers work in the device's time zone, so wall-clock text is converted in that zone both

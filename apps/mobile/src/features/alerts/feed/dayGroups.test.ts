@@ -1,4 +1,4 @@
-import { buildAlert } from "@/testing/buildAlert";
+import { buildAlert } from "../testData";
 import { groupAlertsByDay } from "./dayGroups";
 
 test("a new heading starts at midnight in India, not in UTC", () => {

@@ -22,9 +22,9 @@ type Props = { title: string; consumer?: ConsumerResponse };
 export function ConsumerForm({ title, consumer }: Props) {
   const isOffline = useIsOffline();
   const { form, submitForm, isSaving, duplicateId } = useConsumerForm(consumer, ({ id }) =>
-    leave(() => (consumer ? router.back() : router.replace(`/consumers/${id}`))),
+    leaveScreen(() => (consumer ? router.back() : router.replace(`/consumers/${id}`))),
   );
-  const { discardPrompt, leave } = useDiscardPrompt(form.formState.isDirty);
+  const { discardPrompt, leaveScreen } = useDiscardPrompt(form.formState.isDirty);
   const { control } = form;
   const dateProps = { minimumDate: EARLIEST_DATE, maximumDate: getIndiaToday(), isClearable: true };
 

@@ -96,11 +96,11 @@ export function clampCamera(camera: MapCamera, bounds: Bounds): MapCamera {
 
 /** Returns the camera at `progress` (0 to 1), so that every location moves in a straight line. */
 export function interpolateCamera(start: MapCamera, end: MapCamera, progress: number): MapCamera {
-  const interpolate = (from: number, to: number) => from + (to - from) * progress;
-  const viewSpan = interpolate(2 ** -start.zoom, 2 ** -end.zoom);
+  const interpolateValue = (from: number, to: number) => from + (to - from) * progress;
+  const viewSpan = interpolateValue(2 ** -start.zoom, 2 ** -end.zoom);
   return {
-    lat: interpolate(start.lat, end.lat),
-    lng: interpolate(start.lng, end.lng),
+    lat: interpolateValue(start.lat, end.lat),
+    lng: interpolateValue(start.lng, end.lng),
     zoom: -Math.log2(viewSpan),
   };
 }

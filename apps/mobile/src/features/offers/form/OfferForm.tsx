@@ -18,7 +18,7 @@ type Props = { title: string; initialValues: OfferFormValues; editedOffer?: Offe
 export function OfferForm({ title, initialValues, editedOffer }: Props) {
   const isOffline = useIsOffline();
   const form = useForm({ resolver: zodResolver(offerFormSchema), defaultValues: initialValues });
-  const { discardPrompt, leave } = useDiscardPrompt(form.formState.isDirty);
+  const { discardPrompt, leaveScreen } = useDiscardPrompt(form.formState.isDirty);
   const saveOffer = useSaveOffer(editedOffer?.id);
   const imageUpload = useImageUpload((imageId) =>
     form.setValue("imageId", imageId, { shouldDirty: true }),
@@ -28,13 +28,13 @@ export function OfferForm({ title, initialValues, editedOffer }: Props) {
   const isSaving = saveOffer.isPending || saveOffer.isSuccess;
   const isPublished = editedOffer !== undefined && editedOffer.status !== "draft";
 
-  function save(values: OfferFormValues, isPublishing: boolean) {
+  function submitOffer(values: OfferFormValues, isPublishing: boolean) {
     saveOffer.mutate(
       { values, isPublishing },
       {
         onSuccess(offer) {
           showToast({ message: SAVED_MESSAGES[offer.status] });
-          leave(() => (editedOffer ? router.back() : router.replace(`/offers/${offer.id}`)));
+          leaveScreen(() => (editedOffer ? router.back() : router.replace(`/offers/${offer.id}`)));
         },
         onError: showOfferError,
         onSettled: () => setValuesToPublish(null),
@@ -54,7 +54,7 @@ export function OfferForm({ title, initialValues, editedOffer }: Props) {
   // An earlier start can make a scheduled offer live, which no edit can undo.
   function requestSaving(values: OfferFormValues) {
     if (isPublished && Date.parse(values.startsAt) <= Date.now()) requestPublishing(values);
-    else save(values, false);
+    else submitOffer(values, false);
   }
 
   // An invalid text field takes focus and scrolls into view, which a date field can't.
@@ -94,7 +94,7 @@ export function OfferForm({ title, initialValues, editedOffer }: Props) {
         zones={form.getValues("zones")}
         isVisible={valuesToPublish !== null}
         isBusy={isSaving}
-        onConfirm={() => valuesToPublish && save(valuesToPublish, true)}
+        onConfirm={() => valuesToPublish && submitOffer(valuesToPublish, true)}
         onCancel={() => setValuesToPublish(null)}
       />
       {discardPrompt}

@@ -1,5 +1,5 @@
 import { zoneColors } from "@/theme";
-import { buildCounterfeitReport, buildSalesReport, buildSlice } from "../testing";
+import { buildCounterfeitReport, buildSalesReport, buildSlice } from "../testData";
 import { buildChartData } from "./chartData";
 
 it("draws the grouped categories as one sector and lists them all", () => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { API_URL, apiError, fakeApi, renderScreen } from "@/testing";
-import { buildExport, COUNTERFEIT_Q1 } from "../testing";
+import { buildExport, COUNTERFEIT_Q1 } from "../testData";
 import { ExportButtons } from "./ExportButtons";
 
 const QUERY = { ...COUNTERFEIT_Q1, hideDismissed: true };

@@ -22,14 +22,14 @@ export function PasswordScreen() {
     resolver: zodResolver(formSchema),
     defaultValues: { currentPassword: "", newPassword: "" },
   });
-  const { discardPrompt, leave } = useDiscardPrompt(form.formState.isDirty);
+  const { discardPrompt, leaveScreen } = useDiscardPrompt(form.formState.isDirty);
   const update = useMutation({
     ...setPasswordMutation(),
     // The mutation's variables hold both passwords.
     gcTime: 0,
     onSuccess() {
       showToast({ message: "Password saved" });
-      leave(router.back);
+      leaveScreen(router.back);
       void invalidateTags("auth");
     },
     async onError(error) {

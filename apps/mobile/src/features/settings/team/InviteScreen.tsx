@@ -42,12 +42,12 @@ function InvitationForm() {
     defaultValues: { email: "", role: "analyst" },
   });
   const { field: role } = useController({ control: form.control, name: "role" });
-  const { discardPrompt, leave } = useDiscardPrompt(form.formState.isDirty);
+  const { discardPrompt, leaveScreen } = useDiscardPrompt(form.formState.isDirty);
   const creation = useMutation({
     ...createInvitationMutation(),
     onSuccess() {
       showToast({ message: "Invitation sent" });
-      leave(router.back);
+      leaveScreen(router.back);
       void invalidateTags("members");
     },
     onError(error) {

@@ -1,7 +1,8 @@
 import type { ComponentType } from "react";
 import { create } from "zustand";
-import { Button, Sheet } from "@/components";
-import type { DatePicker, DatePickerRequest } from "./types";
+import type { DatePicker, DatePickerRequest } from "@/services";
+import { Button } from "./Button";
+import { Sheet } from "./Sheet";
 
 export type DateInputProps = { request: DatePickerRequest; onChange(value: string): void };
 
