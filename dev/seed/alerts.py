@@ -13,7 +13,7 @@ from parakh.alerts.models import AlertStatus, CounterfeitReport
 from parakh.alerts.read_state import mark_all_read
 from parakh.alerts.schemas import CounterfeitReportInput
 from parakh.alerts.service import update_alerts
-from parakh.core.clock import get_current_time, get_india_midnight, get_india_today
+from parakh.core.clock import get_current_time, get_india_midnight, get_india_today, to_india_date
 from seed.catalog import PRODUCTS
 from seed.demo import Demo
 from seed.photos import draw_product_photo
@@ -103,7 +103,7 @@ def _receive_report(
     city_name, lat, lng = city
     [product] = random.choices(PRODUCTS, [product.sales_weight for product in PRODUCTS])
     unsold_batch = product.batches[0][:-2] + "91"
-    photo = draw_product_photo(product.color, random=random) if random.random() < 0.9 else b""
+    photo = draw_product_photo(product, random=random) if random.random() < 0.9 else b""
     consumer_number = random.randint(1, _LINKED_CONSUMER_COUNT)
     body = CounterfeitReportInput(
         external_id=f"report-{random.getrandbits(48):012x}",
@@ -127,9 +127,11 @@ def _triage_report(session: Session, demo: Demo, report: CounterfeitReport) -> N
     """Investigate and then close the report, as far as its age allows."""
     random, now = demo.random, get_current_time()
     [outcome] = random.choices([AlertStatus.CONFIRMED, AlertStatus.DISMISSED], [3, 1])
-    changed_at = report.reported_at
+    day = to_india_date(report.reported_at)
     for status, mean_delay_days in [(AlertStatus.INVESTIGATING, 1.5), (outcome, 5)]:
-        changed_at += timedelta(days=random.expovariate(1 / mean_delay_days))
+        delay_days, working_day_share = divmod(random.expovariate(1 / mean_delay_days), 1)
+        day += timedelta(days=1 + delay_days)
+        changed_at = get_india_midnight(day) + timedelta(hours=10 + 8 * working_day_share)
         if changed_at > now:
             return
         note = random.choice(_NOTES[status])

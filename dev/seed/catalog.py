@@ -2,6 +2,12 @@
 
 from dataclasses import dataclass
 from decimal import Decimal
+from typing import Literal
+
+Packaging = Literal["bottle", "tube", "jar", "carton"]
+
+# By the product type in the SKU. Every other type is a bottle.
+_PACKAGINGS: dict[str, Packaging] = {"FW": "tube", "TP": "tube", "CP": "jar", "SS": "carton"}
 
 
 @dataclass(frozen=True)
@@ -13,6 +19,10 @@ class DemoProduct:
     batches: tuple[str, ...]
     color: str
     sales_weight: int
+
+    @property
+    def packaging(self) -> Packaging:
+        return _PACKAGINGS.get(self.sku.split("-")[1], "bottle")
 
 
 def _create_product(
@@ -33,3 +43,4 @@ PRODUCTS = [
     _create_product("KH-CP-500", "Chyawanprash 500 g", "Wellness", 340, "CP-11", "#BF9136", 3),
     _create_product("KH-BL-100", "Baby Lotion 100 ml", "Baby care", 210, "BL-04", "#3692BF", 3),
 ]
+PRODUCTS_BY_SKU = {product.sku: product for product in PRODUCTS}

@@ -15,12 +15,11 @@ from parakh.alerts.service import update_alerts
 from parakh.core.clock import get_current_time, get_india_midnight, get_india_today
 from parakh.hotspots.models import NotifiedReport
 from seed.alerts import DESCRIPTIONS
-from seed.catalog import PRODUCTS
+from seed.catalog import PRODUCTS, PRODUCTS_BY_SKU
 from seed.demo import Demo
 from seed.photos import draw_product_photo
 
 _TRIAGE_DELAY_DAYS = 3
-_PRODUCTS_BY_SKU = {product.sku: product for product in PRODUCTS}
 
 
 @dataclass(frozen=True)
@@ -61,7 +60,7 @@ _HOTSPOTS = [
         sku="KH-FW-100",
         batch="NF-0917",
         ages=[33, 31, 27, 24, 20, 17, 13, 10, 5, 2],
-        consumer_numbers=range(21, 31),
+        consumer_numbers=range(66, 76),
         status=AlertStatus.CONFIRMED,
         note="The tubes copy a genuine batch number. Traced to a godown in Kalher.",
     ),
@@ -72,7 +71,7 @@ _HOTSPOTS = [
         sku="KH-TP-150",
         batch="CT-3390",
         ages=[25, 19, 14, 8, 4],
-        consumer_numbers=range(41, 45),
+        consumer_numbers=range(21, 25),
         status=AlertStatus.INVESTIGATING,
         note="The distributor does not supply these shops.",
     ),
@@ -94,7 +93,7 @@ def seed_hotspots(session: Session, demo: Demo) -> None:
 def _build_body(demo: Demo, hotspot: DemoHotspot, index: int) -> CounterfeitReportInput:
     random = demo.random
     is_main_product = index % 5 != 3
-    product = _PRODUCTS_BY_SKU[hotspot.sku] if is_main_product else random.choice(PRODUCTS)
+    product = PRODUCTS_BY_SKU[hotspot.sku] if is_main_product else random.choice(PRODUCTS)
     shop_name, lat, lng = hotspot.shops[index % len(hotspot.shops)]
     consumer_number = hotspot.consumer_numbers[index % len(hotspot.consumer_numbers)]
     day = get_india_today() - timedelta(days=hotspot.ages[index])
@@ -110,7 +109,7 @@ def _build_body(demo: Demo, hotspot: DemoHotspot, index: int) -> CounterfeitRepo
         shop_name=shop_name,
         consumer_external_id=f"app-{consumer_number:04}",
         reported_at=get_india_midnight(day) + timedelta(hours=random.uniform(9, 21)),
-        photo_base64=b64encode(draw_product_photo(product.color, random=random)).decode(),
+        photo_base64=b64encode(draw_product_photo(product, random=random)).decode(),
     )
 
 

@@ -10,12 +10,11 @@ from parakh.offers import images, service
 from parakh.offers.models import OfferStatus
 from parakh.offers.schemas import OfferInput
 from parakh.zones.models import Zone
-from seed.catalog import PRODUCTS
+from seed.catalog import PRODUCTS_BY_SKU
 from seed.demo import Demo
 from seed.photos import draw_product_photo
 
 _IMAGE_SIZE = (1260, 500)
-_PRODUCT_COLORS = {product.sku: product.color for product in PRODUCTS}
 
 
 @dataclass(frozen=True)
@@ -109,7 +108,7 @@ def seed_offers(session: Session, demo: Demo) -> None:
 def _create_content(session: Session, demo: Demo, demo_offer: DemoOffer) -> OfferInput:
     image_id = None
     if demo_offer.pictured_sku:
-        photo = draw_product_photo(_PRODUCT_COLORS[demo_offer.pictured_sku], size=_IMAGE_SIZE)
+        photo = draw_product_photo(PRODUCTS_BY_SKU[demo_offer.pictured_sku], size=_IMAGE_SIZE)
         image_id = images.create_image(session, brand_id=demo.brand.id, content=photo).id
     midnight = get_india_midnight(get_india_today())
     first_day, last_day = demo_offer.days

@@ -1,50 +1,98 @@
 """Product pictures, drawn in code."""
 
+from dataclasses import dataclass
 from functools import cache
 from io import BytesIO
+from itertools import takewhile
 from random import Random
 
-from PIL import Image, ImageColor, ImageDraw
+from PIL import Image, ImageColor, ImageDraw, ImageFont, ImageOps
+
+from seed.catalog import DemoProduct, Packaging
+
+Box = tuple[int, int, int, int]
 
 _SUPERSAMPLING = 3
-_BOTTLE_SIZE = (130, 300)
-# The share of the picture's height that the bottle takes.
-_BOTTLE_SCALE = 0.68
+# The coordinates below are on a square of this side.
+_CANVAS_SIZE = 300
+# The share of the picture's height that the square takes.
+_CANVAS_SCALE = 0.8
+
+
+@dataclass(frozen=True)
+class PackShape:
+    cap: Box
+    body: Box
+    corner_radius: int
+    label_top: int
+    taper: int = 0
+    """How much narrower each side of the body is at the bottom."""
+
+
+_SHAPES: dict[Packaging, PackShape] = {
+    "bottle": PackShape((124, 0, 176, 64), (86, 56, 214, 298), 34, 128),
+    "tube": PackShape((108, 246, 192, 298), (76, 2, 224, 250), 5, 62, taper=30),
+    "jar": PackShape((62, 34, 238, 84), (46, 78, 254, 280), 36, 128),
+    "carton": PackShape((26, 62, 274, 92), (18, 80, 282, 244), 10, 110),
+}
 
 
 def draw_product_photo(
-    color: str, *, random: Random | None = None, size: tuple[int, int] = (960, 540)
+    product: DemoProduct, *, random: Random | None = None, size: tuple[int, int] = (960, 540)
 ) -> bytes:
-    """Return a JPEG of a bottle. With `random` it is tilted and shifted, so each photo differs."""
+    """Return a JPEG of the pack. With `random` it is tilted and shifted, so each photo differs."""
     width, height = size
-    photo = Image.new("RGB", size, _blend_colors(color, "#20252A", 0.8))
-    bottle = _draw_bottle(color, round(height * _BOTTLE_SCALE))
+    photo = _draw_backdrop(product.color, size).copy()
+    pack = _draw_pack(product, round(height * _CANVAS_SCALE))
     offset = 0
     if random:
-        bottle = bottle.rotate(random.uniform(-7, 7), Image.Resampling.BILINEAR, expand=True)
+        pack = pack.rotate(random.uniform(-7, 7), Image.Resampling.BILINEAR, expand=True)
         offset = random.randint(-width // 30, width // 30)
-    position = ((width - bottle.width) // 2 + offset, (height - bottle.height) // 2)
-    photo.paste(bottle, position, mask=bottle)
+    photo.paste(pack, ((width - pack.width) // 2 + offset, (height - pack.height) // 2), mask=pack)
     output = BytesIO()
     photo.save(output, "JPEG", quality=90)
     return output.getvalue()
 
 
 @cache
-def _draw_bottle(color: str, height: int) -> Image.Image:
-    scale = height * _SUPERSAMPLING / _BOTTLE_SIZE[1]
-    bottle = Image.new("RGBA", (round(_BOTTLE_SIZE[0] * scale), height * _SUPERSAMPLING))
-    shapes = [
-        ((37, 2, 93, 76), 8, _blend_colors(color, "white", 0.65)),
-        ((2, 70, 128, 298), 28, ImageColor.getrgb(color)),
-        ((2, 138, 128, 232), 0, _blend_colors(color, "white", 0.85)),
-        ((22, 164, 108, 176), 3, _blend_colors(color, "black", 0.3)),
-        ((22, 192, 78, 201), 3, _blend_colors(color, "white", 0.2)),
-    ]
-    draw = ImageDraw.Draw(bottle)
-    for box, radius, fill in shapes:
-        draw.rounded_rectangle([round(edge * scale) for edge in box], radius * scale, fill)
-    return bottle.reduce(_SUPERSAMPLING)
+def _draw_backdrop(color: str, size: tuple[int, int]) -> Image.Image:
+    centre, edge = (_blend_colors(color, "#161A1F", weight) for weight in (0.62, 0.92))
+    return ImageOps.colorize(Image.radial_gradient("L").resize(size), centre, edge)
+
+
+@cache
+def _draw_pack(product: DemoProduct, side_length: int) -> Image.Image:
+    shape, color = _SHAPES[product.packaging], product.color
+    scale = side_length * _SUPERSAMPLING / _CANVAS_SIZE
+    size = (side_length * _SUPERSAMPLING,) * 2
+
+    def scale_points(*values: int) -> list[float]:
+        return [value * scale for value in values]
+
+    left, top, right, bottom = shape.body
+    outline = Image.new("L", size)
+    draw = ImageDraw.Draw(outline)
+    draw.rounded_rectangle(scale_points(*shape.body), shape.corner_radius * scale, 255)
+    for edge, direction in [(left, 1), (right, -1)]:
+        outside, inside = edge - direction, edge + direction * shape.taper
+        draw.polygon(scale_points(outside, top, outside, bottom + 1, inside, bottom + 1), 0)
+
+    face = Image.new("RGBA", size, color)
+    draw = ImageDraw.Draw(face)
+    label = scale_points(left, shape.label_top, right, shape.label_top + 104)
+    draw.rectangle(label, _blend_colors(color, "white", 0.88))
+    ink = _blend_colors(color, "black", 0.6)
+    title, *other_words = takewhile(str.isalpha, product.name.split())
+    lines = [("KESARI", 14, 20), (title, 27, 52), (" ".join(other_words), 16, 83)]
+    for text, font_size, y_offset in lines:
+        x, y = scale_points(_CANVAS_SIZE // 2, shape.label_top + y_offset)
+        draw.text((x, y), text, ink, ImageFont.load_default(font_size * scale), anchor="mm")
+
+    pack = Image.new("RGBA", size)
+    cap_color = _blend_colors(color, "white", 0.7)
+    ImageDraw.Draw(pack).rounded_rectangle(scale_points(*shape.cap), 8 * scale, cap_color)
+    pack.paste(face, mask=outline)
+    return pack.reduce(_SUPERSAMPLING)
 
 
 def _blend_colors(first: str, second: str, second_weight: float) -> tuple[int, ...]:

@@ -4,7 +4,7 @@ from datetime import timedelta
 
 from sqlalchemy.orm import Session
 
-from parakh.core.clock import get_india_today
+from parakh.core.clock import get_india_midnight, get_india_today
 from parakh.core.date_range import DateRange
 from parakh.reports.criteria import ReportType
 from parakh.reports.exports.schemas import ExportInput
@@ -25,8 +25,10 @@ def seed_reports(session: Session, demo: Demo) -> None:
         (_build_request(ReportType.SALES, last_month, ExportScope.RECORDS), []),
         (_build_request(ReportType.COUNTERFEIT, last_month), ["legal@example.com"]),
     ]
-    for request, recipients in exports:
+    for age_days, (request, recipients) in zip([6, 3, 2], exports, strict=True):
         export = create_export(session, brand_id=demo.brand.id, request=request)
+        midnight = get_india_midnight(get_india_today() - timedelta(days=age_days))
+        export.created_at = midnight + timedelta(hours=demo.random.uniform(10, 18))
         if recipients:
             export.sent_to = recipients
             export.last_sent_at = export.created_at

@@ -108,7 +108,7 @@ test("empty, loading and error", async ({ page, admin }) => {
 
   await failApi(page, /^\/alerts/);
   await openApp(page, admin, "/alerts");
-  await expect(page.getByText("Couldn’t load the alerts")).toBeVisible();
+  await expect(page.getByText("Couldn’t load your alerts")).toBeVisible();
   await captureScreen(page, "alerts-error");
 });
 

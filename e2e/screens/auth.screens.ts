@@ -71,5 +71,5 @@ test("links", async ({ page, admin }) => {
 test("unreachable with no cache", async ({ page, admin }) => {
   await disconnectApi(page);
   await openApp(page, admin);
-  await captureWithText(page, "session-error", "Your account didn’t load");
+  await captureWithText(page, "session-error", "Couldn’t load your account");
 });

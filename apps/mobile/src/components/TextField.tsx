@@ -33,6 +33,7 @@ export function TextField({
     </Text>
   );
   const passwordProps: InputProps = {
+    icon: "lock-closed-outline",
     secureTextEntry: !isRevealed,
     autoCapitalize: "none",
     autoCorrect: false,

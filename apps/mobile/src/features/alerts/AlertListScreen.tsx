@@ -28,7 +28,7 @@ export function AlertListScreen() {
       <AlertFeed
         list={list}
         header={
-          <Text variant="secondary" tone="muted" align="center">
+          <Text variant="secondary" tone="muted">
             {summary}
           </Text>
         }
@@ -39,7 +39,7 @@ export function AlertListScreen() {
             message={
               period
                 ? "No counterfeit was reported here in this period."
-                : "No counterfeit report belongs in this list."
+                : "No counterfeit was reported here."
             }
           />
         }

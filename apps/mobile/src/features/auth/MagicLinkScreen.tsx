@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 import { getErrorMessage, isUnreachableError } from "@/api";
 import { Button } from "@/components";
 import { useReturnHome, useSessionQuery } from "@/features/session";
@@ -43,7 +43,7 @@ function LinkRedemption({ token }: { token: string }) {
         message={getErrorMessage(attempt.error, AUTH_ERROR_MESSAGES)}
       >
         <AuthActions>
-          {canRetry && <Button label="Try again" onPress={redeemLink} />}
+          {canRetry && <Button label="Retry" onPress={redeemLink} />}
           <Button
             label={signedInEmail ? "Back to Parakh" : "Back to sign in"}
             variant={canRetry ? "outlined" : "primary"}
@@ -68,7 +68,9 @@ function LinkRedemption({ token }: { token: string }) {
   }
   return (
     <AuthPage title="Signing you in" message="This takes only a moment.">
-      <ActivityIndicator aria-label="Signing you in" color={colors.accent} />
+      <ActivityIndicator aria-label="Signing you in" color={colors.accent} style={styles.spinner} />
     </AuthPage>
   );
 }
+
+const styles = StyleSheet.create({ spinner: { alignSelf: "flex-start" } });

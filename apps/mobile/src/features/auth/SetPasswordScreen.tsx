@@ -43,7 +43,6 @@ export function SetPasswordScreen() {
         control={form.control}
         name="newPassword"
         label="New password"
-        icon="lock-closed-outline"
         hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
         isPassword
         autoComplete="new-password"

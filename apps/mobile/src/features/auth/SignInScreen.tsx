@@ -66,7 +66,6 @@ export function SignInScreen() {
         control={form.control}
         name="password"
         label="Password"
-        icon="lock-closed-outline"
         isPassword
         autoComplete="current-password"
         returnKeyType="go"

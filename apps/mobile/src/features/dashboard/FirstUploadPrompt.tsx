@@ -10,19 +10,19 @@ export function FirstUploadPrompt() {
     <Card padding="none">
       {isAdmin ? (
         <EmptyState
-          icon="cloud-upload-outline"
+          icon="document-text-outline"
           title="Upload your first product file"
           message="Your Excel sales sheet fills the reports and names the products in alerts."
           action={{
             label: "Upload a file",
-            icon: "add",
+            icon: "cloud-upload-outline",
             isDisabled,
             onPress: pickAndUpload,
           }}
         />
       ) : (
         <EmptyState
-          icon="folder-open-outline"
+          icon="document-text-outline"
           title="No product files yet"
           message="Sales reports appear once an admin uploads your first product file."
         />

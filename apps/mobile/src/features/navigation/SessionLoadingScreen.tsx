@@ -20,7 +20,7 @@ export function SessionLoadingScreen() {
       footer={<Button label="Sign out" variant="outlined" isFlexible onPress={signOut.mutate} />}
     >
       <ErrorState
-        title="Your account didn’t load"
+        title="Couldn’t load your account"
         message={getErrorMessage(session.error)}
         onRetry={() => session.refetch()}
       />

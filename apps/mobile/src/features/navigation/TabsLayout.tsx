@@ -74,5 +74,10 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.sm,
     maxWidth: "120%",
   },
-  badge: { color: colors.page, fontFamily: fonts.semibold, fontSize: typography.caption.fontSize },
+  badge: {
+    end: -spacing.md,
+    color: colors.page,
+    fontFamily: fonts.semibold,
+    fontSize: typography.caption.fontSize,
+  },
 });

@@ -11,9 +11,16 @@ type Props = Pick<OfferResponse, "startsAt" | "zones"> & {
   onCancel: () => void;
 };
 
+function describeAudience(zones: OfferResponse["zones"]): string {
+  const names = zones.map(formatZone);
+  const lastName = names.pop();
+  if (!lastName) return "all zones";
+  return names.length ? `the ${names.join(", ")} and ${lastName} zones` : `the ${lastName} zone`;
+}
+
 export function PublishDialog({ startsAt, zones, ...dialogProps }: Props) {
   const isOffline = useIsOffline();
-  const audience = zones.length === 0 ? "all zones" : zones.map(formatZone).join(", ");
+  const audience = describeAudience(zones);
   const timing =
     Date.parse(startsAt) <= Date.now()
       ? "at once. You can withdraw a live offer, but not edit it."

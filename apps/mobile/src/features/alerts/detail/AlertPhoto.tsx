@@ -29,7 +29,7 @@ export function AlertPhoto({ alert: { photoUrl, photoError } }: { alert: AlertRe
       <Notice
         tone="neutral"
         icon="image-outline"
-        message="The photo didn’t load."
+        message="Couldn’t load the photo."
         action={{ label: "Retry", onPress: () => setHasLoadFailed(false) }}
       />
     );

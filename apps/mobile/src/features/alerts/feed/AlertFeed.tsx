@@ -77,7 +77,7 @@ export function AlertFeed({ ref, list, empty, header, onRefresh = list.refetch }
       ListHeaderComponent={header}
       skeleton={<SkeletonList rowCount={7} leadingSize={THUMBNAIL_SIZE} />}
       empty={empty}
-      errorTitle="Couldn’t load the alerts"
+      errorTitle="Couldn’t load your alerts"
     />
   );
 }

@@ -31,7 +31,7 @@ export function DeleteAccountScreen() {
   function confirmDeletion() {
     requestConfirmation({
       title: isSoleMember ? "Delete your account and brand?" : "Delete your account?",
-      message: "This can’t be undone.",
+      message: "You can’t undo this.",
       confirmLabel: "Delete",
       successMessage: "Account deleted",
       confirmationText: isSoleMember ? brand.name : undefined,

@@ -28,6 +28,12 @@ export function ApiKeysScreen() {
   const isOffline = useIsOffline();
   const list = useCursorList(listApiKeysInfiniteOptions());
   const { requestConfirmation, confirmationDialog } = useConfirmation();
+  const createAction = {
+    label: "Create a key",
+    icon: "add",
+    onPress: () => router.navigate("/settings/api-keys/new"),
+    isDisabled: isOffline,
+  } as const;
 
   function confirmRevocation({ id, name }: ApiKeyResponse) {
     requestConfirmation({
@@ -47,17 +53,7 @@ export function ApiKeysScreen() {
     <SettingsPage
       title="API keys"
       query={list}
-      footer={
-        isAdmin && (
-          <Button
-            label="Create a key"
-            icon="add"
-            onPress={() => router.navigate("/settings/api-keys/new")}
-            isDisabled={isOffline}
-            isFlexible
-          />
-        )
-      }
+      footer={isAdmin && list.items?.length !== 0 && <Button {...createAction} isFlexible />}
       {...usePullToRefresh(list.refetch)}
     >
       {Boolean(list.items?.length) && <Text tone="secondary">{PURPOSE}</Text>}
@@ -65,7 +61,14 @@ export function ApiKeysScreen() {
         list={list}
         label="Active keys"
         errorTitle="Couldn’t load your keys"
-        empty={<EmptyState icon="key-outline" title="No API keys yet" message={PURPOSE} />}
+        empty={
+          <EmptyState
+            icon="key-outline"
+            title="No API keys yet"
+            message={PURPOSE}
+            action={isAdmin ? createAction : undefined}
+          />
+        }
         renderRow={(apiKey) => (
           <ListRow
             leading={<IconTile icon="key-outline" />}
