@@ -120,6 +120,15 @@ it("states what the file holds, then uploads its replacement", async () => {
   expect(form.getAll("replacesFileId")).toEqual(["f1"]);
 });
 
+it("offers no second Replace on a failed file", async () => {
+  await renderFile(buildFile({ status: "failed", rowCount: 0, failureReason: "Damaged." }));
+
+  await pressButton("More actions");
+
+  await screen.findByRole("button", { name: "Close" });
+  expect(screen.queryByRole("button", { name: /^Replace/ })).toBeNull();
+});
+
 it("gives an analyst no control that changes a file", async () => {
   await renderFile(buildLeftOutFile(), { role: "analyst" });
 

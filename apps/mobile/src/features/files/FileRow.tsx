@@ -2,15 +2,15 @@ import { router } from "expo-router";
 import type { ProductFileResponse } from "@/api/generated";
 import { IconTile, ListRow } from "@/components";
 import { formatShortDate } from "@/lib/dates";
-import { formatCount, joinFacts } from "@/lib/text";
+import { joinFacts } from "@/lib/text";
 import { FileStatusBadge } from "./FileStatusBadge";
 import { getStatusDisplay, isLeftOut, isUnfinished } from "./fileStatus";
+import { describeImport } from "./fileText";
 
 export function FileRow({ file }: { file: ProductFileResponse }) {
   const facts = joinFacts(
     formatShortDate(file.uploadedAt),
-    isUnfinished(file) ? "Reading the rows…" : formatCount(file.rowCount, "row"),
-    file.errorCount > 0 ? formatCount(file.errorCount, "error") : null,
+    isUnfinished(file) ? "Reading the rows…" : describeImport(file),
   );
   return (
     <ListRow

@@ -4,7 +4,7 @@ import type { OverlapDecision, ProductFileResponse } from "@/api/generated";
 import { resolveFileOverlapsMutation } from "@/api/generated/@tanstack/react-query.gen";
 import { Button, Card, ListRow, Notice, RowGroup, Sheet, showToast, Text } from "@/components";
 import { pluralize } from "@/lib/text";
-import { describeContents, describeOverlap } from "./fileText";
+import { describeContents, describeOverlap, describeUnrepeatedRows } from "./fileText";
 import { invalidateFileData } from "./queries";
 
 const ERROR_MESSAGES = { file_has_no_overlap: "Another admin has already decided this." };
@@ -14,6 +14,9 @@ type Props = { file: ProductFileResponse; isVisible: boolean; onClose: () => voi
 export function OverlapSheet({ file, isVisible, onClose }: Props) {
   const isOffline = useIsOffline();
   const earlierFiles = pluralize(file.overlaps.length, "earlier file");
+  const lossWarning = file.overlaps
+    .flatMap((overlap) => describeUnrepeatedRows(overlap) ?? [])
+    .join("\n");
   const resolution = useMutation({
     ...resolveFileOverlapsMutation(),
     onSuccess() {
@@ -48,6 +51,7 @@ export function OverlapSheet({ file, isVisible, onClose }: Props) {
       <Text tone="secondary">
         {describeOverlap(file)} The new file stays out of your reports until you choose.
       </Text>
+      {lossWarning !== "" && <Notice tone="warning" message={lossWarning} />}
       <Card padding="horizontal" label="New file">
         <ListRow title={file.fileName} subtitle={describeContents(file)} subtitleLines={3} />
       </Card>

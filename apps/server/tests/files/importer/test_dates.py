@@ -58,6 +58,7 @@ def test_any_value_is_in_range_or_a_cell_error(value):
         "०५/०४/२०२६",
         20260405,
         "5-Apr-26",
+        "05/04/2026 18:30 hrs",
         "05.04.2026 14:30:00",
         "2026-04-05 00:10:00 +0530",
         datetime.fromisoformat("2026-04-05 23:59"),

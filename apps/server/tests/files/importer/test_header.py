@@ -21,6 +21,7 @@ EXPECTED_SALES = read_sales(build_xlsx([build_row()]))
         "Item Code|Product Name|Category|Unit Price|Qty|Invoice Date|Batch No.|State Name",
         "SKU|Item|Item Group|Rate in Rs.|Quantity (Nos)|Date|Lot No|State/UT",
         "उत्पाद कोड|नाम|श्रेणी|मूल्य|मात्रा|दिनांक|बैच|राज्य",
+        "आइटम कोड|नाम|श्रेणी|दर (रु.)|मात्रा (नग)|बिक्री की तारीख|बैच|राज्य",
         "Material|Material Description|Material Group|Rate|Billed Qty|Billing Date|Batch|State",
         "Seller SKU|Product Title|Category|Selling Price|Quantity|Order Date|Batch|Ship To State",
     ],

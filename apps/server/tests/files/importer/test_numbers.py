@@ -38,7 +38,10 @@ def test_numeric_price_loses_nothing_to_floating_point(price):
 
 
 @seed(3)
-@given(PRICES.filter(bool), st.sampled_from(["-{}", "{}-", "({})", "₹-{}", "-₹{}", "\u2212{}"]))
+@given(
+    PRICES.filter(bool),
+    st.sampled_from(["-{}", "{}-", "({})", "(-){}", "₹-{}", "-₹{}", "\u2212{}"]),
+)
 def test_negative_price_is_rejected_in_every_notation(price, template):
     with pytest.raises(CellError, match="negative"):
         parse_price(template.format(price))

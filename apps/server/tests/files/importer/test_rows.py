@@ -42,6 +42,8 @@ def test_text_that_is_too_long_is_an_error_and_is_not_cut():
     "row",
     [
         [" ", "\xa0"],
+        ["-----"] * 8,
+        ["**", None, "Hair care", None, 12],
         HEADER,
         ["Total", None, None, 900, 12],
         [None, "GRAND TOTAL:", None, None, 12],
@@ -83,6 +85,16 @@ def test_row_marked_as_no_sale_is_an_error_although_its_units_are_positive(statu
     reader, sales = read_workbook(build_xlsx(rows, [*HEADER, "Order Status", "Vch Type"]))
 
     assert (len(sales), [row.row_number for row in reader.invalid_rows]) == (1, [3])
+
+
+def test_rows_on_a_sheet_of_returns_are_errors():
+    workbook = build_workbook(
+        {"April": [HEADER, build_row()], "Sales Returns": [HEADER, ["  "], build_row(units_sold=1)]}
+    )
+
+    [invalid_row] = read_invalid_rows(save_workbook(workbook))
+
+    assert invalid_row.message == "This row is marked “Sales Returns”, so it is not a sale."
 
 
 @pytest.mark.parametrize("status", [None, "Delivered", "Return Rejected", "Active"])

@@ -27,6 +27,8 @@ export function FileDetail({ file, banner }: { file: ProductFileResponse; banner
   const templateDownload = useTemplateDownload();
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const closeOverlay = () => setOverlay(null);
+  // A failed file has its own button, which says whether it also replaces an earlier file.
+  const canReplace = isAdmin && file.status !== "failed";
   const hasRows = file.rowCount + file.errorCount > 0;
 
   const replaceAction: SheetAction = {
@@ -70,7 +72,7 @@ export function FileDetail({ file, banner }: { file: ProductFileResponse; banner
         isVisible={overlay === "menu"}
         onClose={closeOverlay}
         title={file.fileName}
-        actions={isAdmin ? [replaceAction, templateDownload] : [templateDownload]}
+        actions={canReplace ? [replaceAction, templateDownload] : [templateDownload]}
       />
       <ReplaceFileDialog file={file} isVisible={overlay === "replace"} onClose={closeOverlay} />
       <DeleteFileDialog file={file} isVisible={overlay === "delete"} onClose={closeOverlay} />

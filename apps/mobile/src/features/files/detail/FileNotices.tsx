@@ -37,9 +37,7 @@ function describeSkippedSheet({ name, missingColumns }: SkippedSheetResponse): s
 function FailureNotice({ file, reason }: Props & { reason: string }) {
   const isAdmin = useIsAdmin();
   const templateDownload = useTemplateDownload();
-  // A failed replacement is retried against the file that it was meant to replace.
-  const replacesFileId = file.replacesFileId ?? file.id;
-  const { pickAndUpload, isDisabled } = useUploadFile({ replacesFileId });
+  const { pickAndUpload, isDisabled } = useUploadFile({ replacesFileId: file.id });
   const uploadLabel = file.replacesFileId ? "Try the replacement again" : "Upload a corrected file";
   return (
     <>

@@ -3,8 +3,8 @@ import { useEffect } from "react";
 import { isNotFound } from "@/api";
 import type { ProductFileResponse } from "@/api/generated";
 import { playHaptic, showToast } from "@/components";
-import { formatCount, joinFacts } from "@/lib/text";
 import { isLeftOut, isUnfinished } from "../fileStatus";
+import { describeImport } from "../fileText";
 import { OverlapSheet } from "../OverlapSheet";
 import { invalidateFileData, useFile } from "../queries";
 import { stopAwaitingFile } from "./uploadStore";
@@ -29,13 +29,12 @@ export function ImportAnnouncer({ fileId }: { fileId: string }) {
   return <OverlapSheet file={file} isVisible onClose={() => stopAwaitingFile(fileId)} />;
 }
 
-function showResult({ id, fileName, status, rowCount, errorCount }: ProductFileResponse): void {
+function showResult(file: ProductFileResponse): void {
+  const { id, fileName, status } = file;
   const onPress = () => router.push(`/files/${id}`);
   if (status === "failed") {
     showToast({ tone: "error", title: `${fileName} failed`, message: "Tap to see why.", onPress });
     return;
   }
-  const errors = errorCount > 0 ? `${formatCount(errorCount, "row")} to correct` : null;
-  const message = joinFacts(`${formatCount(rowCount, "row")} loaded`, errors);
-  showToast({ title: `${fileName} is ready`, message, onPress });
+  showToast({ title: `${fileName} is ready`, message: describeImport(file), onPress });
 }

@@ -80,7 +80,7 @@ STATUS_NAMES = (
 """Columns that can mark a row as a return or a cancellation. A sheet can have several."""
 
 # A unit or a hint after the name, as in "Price (INR)" and "Sale Date [dd/mm/yyyy]".
-_UNIT_SUFFIX = re.compile(r"(?:in)?(?:inr|rs|rupees|nos|pcs|ddmmyyyy|ddmmyy|yyyymmdd)$")
+_UNIT_SUFFIX = re.compile(r"(?:in)?(?:inr|rs|rupees|रु|रुपये|nos|pcs|नग|ddmmyyyy|ddmmyy|yyyymmdd)$")
 
 
 class NameMatch(NamedTuple):

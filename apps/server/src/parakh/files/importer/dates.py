@@ -35,7 +35,8 @@ _MONTH_NUMBERS = {
 }
 
 _WEEKDAY = r"(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[., ]+)?"
-_TIME = r"(?:(?:,? |t| at )\d{1,2}[:.]\d{2}(?:[:.]\d{2}(?:\.\d+)?)?(?: ?[ap]\.?m\.?)?(?: ist)?)?"
+_CLOCK_TIME = r"\d{1,2}[:.]\d{2}(?:[:.]\d{2}(?:\.\d+)?)?(?: ?[ap]\.?m\.?| ?hrs)?"
+_TIME = rf"(?:(?:,? |t| at ){_CLOCK_TIME}(?: ist)?)?"
 _DAY = r"(?P<day>\d{1,2})(?:st|nd|rd|th)?"
 _MONTH_NAME = r"(?P<month>[^\d ,./'-]+)"
 _YEAR = r"'?(?P<year>\d{4}|\d{2})"

@@ -24,7 +24,7 @@ _NUMBER = re.compile(
 )
 _DECIMAL_COMMA_NUMBER = re.compile(r"\D*\d[\d. ]*,\d{1,2}\D*")
 _SCIENTIFIC_NUMBER = re.compile(r"\d(?:\.\d+)?e[+-]\d{1,2}")
-_NEGATIVE_NUMBER = re.compile(r"[-\u2212\u2013](.+)|(.+)-|\((.+)\)")
+_NEGATIVE_NUMBER = re.compile(r"(?:[-\u2212\u2013]|\(-\))(.+)|(.+)-|\((.+)\)")
 
 
 @lru_cache(maxsize=PARSER_CACHE_SIZE, typed=True)

@@ -74,7 +74,7 @@ class WorkbookReader:
         _reject_sales_above_header(sheet, header, preceding_rows)
         initial_row_count = self._data_row_count
         self.fingerprints_by_sheet.setdefault(sheet.name, bytearray())
-        get_values = self._use_header(header)
+        get_values = self._use_header(header, sheet.name)
         merged_cells = MergedCells(sheet.merged_ranges)
         for row_number, cells in numbered_rows:
             if not cells:
@@ -88,7 +88,7 @@ class WorkbookReader:
             except CellError:
                 sale = None
                 if later_header := match_later_header(cells, header, sheet.name):
-                    get_values = self._use_header(later_header)
+                    get_values = self._use_header(later_header, sheet.name)
                     continue
                 if rows.is_blank_row(values) or rows.is_total_row(cells, values, sheet.epoch):
                     continue
@@ -102,9 +102,9 @@ class WorkbookReader:
                 self.fingerprints_by_sheet[sheet.name] += compute_fingerprint(sale)
                 yield position, sale
 
-    def _use_header(self, header: Header) -> Callable[[Row], RowValues]:
+    def _use_header(self, header: Header, sheet_name: str) -> Callable[[Row], RowValues]:
         self.has_batch_column |= Column.BATCH in header.column_indexes
-        return rows.create_value_getter(header)
+        return rows.create_value_getter(header, sheet_name)
 
     def _count_data_row(self) -> int:
         self._data_row_count += 1
@@ -175,7 +175,7 @@ def _reject_sales_above_header(
     sheet: Sheet, header: Header, preceding_rows: Iterable[tuple[int, Row]]
 ) -> None:
     """Sorting a sheet can move its header below sales, which would pass for a title block."""
-    get_values = rows.create_value_getter(header)
+    get_values = rows.create_value_getter(header, sheet.name)
     for row_number, cells in preceding_rows:
         if not rows.describe_problems(get_values(cells), sheet.epoch, False):
             raise WorkbookError(

@@ -14,6 +14,7 @@ from parakh.files.importer.dates import detect_date_order, parse_date
 from parakh.files.importer.errors import CellError
 from parakh.files.importer.formats import get_displayed_code
 from parakh.files.importer.header import Header
+from parakh.files.importer.labels import find_non_sale_status, has_total_label, is_total_label
 from parakh.files.importer.numbers import parse_price, parse_units
 from parakh.files.importer.sheets import UNSAVED_FORMULA, Row
 from parakh.files.importer.text import (
@@ -28,16 +29,6 @@ from parakh.zones.states import find_state
 
 _QUOTED_VALUE_LENGTH = 40
 _STORED_VALUE_LENGTH = 1000
-_TOTAL_WORD = r"(?:(?:grand|sub|net|page|g\.)[ -]?)?totals?|कुल योग|कुल|योग|மொத்தம்"
-_TOTAL_LABEL = re.compile(rf"\W*(?:{_TOTAL_WORD})\W*", re.IGNORECASE)
-_PHRASE_WITH_TOTAL = re.compile(rf"(?:^|\W)(?:{_TOTAL_WORD})(?:\W|$)", re.IGNORECASE)
-_NON_SALE_STATUS = re.compile(
-    r"(?:(?:sales?|order|customer|courier) )?"
-    r"(?:cancel(?:l?ed|lation)?|return(?:s|ed)?|refund(?:ed)?|rto|void(?:ed)?|purchase"
-    r"|(?:credit|cr\.?) ?(?:note|memo))"
-    r"(?: (?:by|to) \w+| order| complete| delivered)?",
-    re.IGNORECASE,
-)
 _GST_STATE_CODE = re.compile(r"^\d{2} ?- ?")
 
 
@@ -53,7 +44,7 @@ class RowValues(NamedTuple):
     batch: object
     state: object
     non_sale_status: str | None
-    """The status, such as "Cancelled", if it says that the row is not a sale."""
+    """The status or sheet name, such as "Cancelled", if it says that the row is not a sale."""
 
 
 class Sale(NamedTuple):
@@ -78,7 +69,7 @@ class InvalidRow:
     """The row as text, in the order of `RowValues`, for the admin to correct."""
 
 
-def create_value_getter(header: Header) -> Callable[[Row], RowValues]:
+def create_value_getter(header: Header, sheet_name: str) -> Callable[[Row], RowValues]:
     """Return a function that picks the values of the columns of `header` out of a row."""
     column_indexes, status_indexes = header.column_indexes, header.status_indexes
     width = max(*column_indexes.values(), *status_indexes) + 1
@@ -87,6 +78,7 @@ def create_value_getter(header: Header) -> Callable[[Row], RowValues]:
     sku, name, category, price, units_sold, sale_date, batch, state = (
         column_indexes.get(column, -1) for column in Column
     )
+    sheet_status = find_non_sale_status(sheet_name)
 
     def get_values(row: Row) -> RowValues:
         cells = [*row[:width], *padding]
@@ -99,18 +91,12 @@ def create_value_getter(header: Header) -> Callable[[Row], RowValues]:
             cells[sale_date],
             get_displayed_code(cells[batch]),
             cells[state],
-            _find_non_sale_status(*[cells[index] for index in status_indexes])
+            find_non_sale_status(sheet_name, *[cells[index] for index in status_indexes])
             if status_indexes
-            else None,
+            else sheet_status,
         )
 
     return get_values
-
-
-@lru_cache(maxsize=PARSER_CACHE_SIZE)
-def _find_non_sale_status(*statuses: object) -> str | None:
-    texts = (format_value(status).replace("_", " ") for status in statuses)
-    return next(filter(_NON_SALE_STATUS.fullmatch, texts), None)
 
 
 def apply_merged_values(
@@ -193,7 +179,8 @@ def format_values(values: RowValues, epoch: datetime, is_month_first: bool) -> l
 
 
 def is_blank_row(values: RowValues) -> bool:
-    return not any(format_value(value) for value in values)
+    """A rule of dashes or equals signs counts as blank."""
+    return not any(format_value(value).strip("-=_ ") for value in values[:-1])
 
 
 def is_total_row(row: Row, values: RowValues, epoch: datetime) -> bool:
@@ -202,8 +189,8 @@ def is_total_row(row: Row, values: RowValues, epoch: datetime) -> bool:
         return False
     if format_value(values.sku) and format_value(values.name):
         # "Total Care" is a product, and a label in another column may belong to a pivot table.
-        return any(_TOTAL_LABEL.fullmatch(format_value(value)) for value in values)
-    return any(_PHRASE_WITH_TOTAL.search(format_value(value)) for value in row)
+        return any(map(is_total_label, values))
+    return any(map(has_total_label, row))
 
 
 def _find_date(value: object, epoch: datetime, is_month_first: bool) -> date | None:
