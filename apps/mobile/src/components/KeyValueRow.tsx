@@ -9,7 +9,7 @@ type Props = { label: string; value: ReactNode; isMono?: boolean; onPress?: () =
 export function KeyValueRow({ label, value, isMono, onPress }: Props) {
   const content = (
     <>
-      <Text variant="secondary" tone="muted" style={styles.label}>
+      <Text variant="secondary" tone="muted">
         {label}
       </Text>
       <View style={styles.value}>
@@ -42,11 +42,13 @@ const styles = StyleSheet.create({
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: "row",
+    // A value that is too long to share the label's line moves below it.
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.lg,
+    alignContent: "center",
+    columnGap: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  label: { maxWidth: "50%" },
-  value: { flex: 1, alignItems: "flex-end" },
+  value: { flexGrow: 1, maxWidth: "100%", alignItems: "flex-end" },
   valueText: { maxWidth: "100%" },
 });

@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: sizes.chip,
     justifyContent: "center",
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xxs,
     borderRadius: radii.md,
   },
   selected: { backgroundColor: colors.text },

@@ -13,15 +13,17 @@ type Props = Pick<PressableProps, "disabled" | "accessibilityActions" | "onAcces
   alert: AlertResponse;
   /** Defaults to the report's date. Under a day heading, pass its time instead. */
   timeLabel?: string;
+  /** Defaults to the report's city and zone. */
+  location?: string;
 };
 
 export function AlertRow({
   alert,
   timeLabel = formatShortDate(alert.reportedAt),
+  location = formatAlertLocation(alert),
   ...pressableProps
 }: Props) {
   const title = formatAlertTitle(alert);
-  const location = formatAlertLocation(alert);
   const facts = [title, location, timeLabel, STATUS_DISPLAYS[alert.status].label];
 
   return (

@@ -34,7 +34,7 @@ export function RecentReportsTile({ dashboard }: Props) {
 
   return (
     <Card
-      label="Counterfeit reports · 30 days"
+      label={"Counterfeit reports · 30\u00a0days"}
       accessibilityLabel={describeTile(dashboard)}
       onPress={() => router.navigate({ pathname: "/reports", params })}
     >

@@ -27,6 +27,7 @@ import {
 import { AlertRow } from "@/features/alerts/AlertRow";
 import { useIsAdmin } from "@/features/session";
 import { parseRange } from "@/lib/periods";
+import { joinFacts } from "@/lib/text";
 import { HotspotEvidenceSheet } from "./detail/HotspotEvidenceSheet";
 import { HotspotOverview } from "./detail/HotspotOverview";
 import { HotspotSkeleton } from "./detail/HotspotSkeleton";
@@ -89,7 +90,12 @@ export function HotspotScreen() {
             <PagedList
               list={alerts}
               keyExtractor={(alert) => alert.id}
-              renderItem={({ item }) => <AlertRow alert={item} />}
+              renderItem={({ item }) => (
+                <AlertRow
+                  alert={item}
+                  location={joinFacts(item.city, item.shopName) || undefined}
+                />
+              )}
               ItemSeparatorComponent={Divider}
               ListHeaderComponent={<HotspotOverview hotspot={hotspot} range={range} />}
               refreshControl={<RefreshIndicator refreshing={isRefreshing} onRefresh={onRefresh} />}
