@@ -1,4 +1,4 @@
-import { countCharacters, formatCount, getInitials, joinFacts } from "./text";
+import { countCharacters, formatCount, formatProductName, getInitials, joinFacts } from "./text";
 
 test("formatCount uses the singular only for one", () => {
   const labels = [0, 1, 48_210].map((count) => formatCount(count, "row"));
@@ -12,6 +12,14 @@ test("formatCount takes an irregular plural", () => {
 
 test("joinFacts skips missing facts", () => {
   expect(joinFacts("Delhi", null, "", false, "North")).toBe("Delhi · North");
+});
+
+test.each([
+  ["Neem Face Wash 100 g", "Neem Face Wash 100\u00a0g"],
+  ["Sandal Soap 4 × 75 g", "Sandal Soap 4\u00a0×\u00a075\u00a0g"],
+  ["Gift hamper", "Gift hamper"],
+])("formatProductName joins only the pack size of %s", (name, expected) => {
+  expect(formatProductName(name)).toBe(expected);
 });
 
 test("countCharacters counts an emoji once", () => {

@@ -28,6 +28,7 @@ export function InvitationCard({ invitation, isPrimary }: Props) {
         title={invitation.brandName}
         titleLines={2}
         subtitle={`From ${invitation.inviterEmail}`}
+        subtitleLines={0}
       />
       <Text variant="secondary" tone="secondary">
         {ROLE_SUMMARIES[invitation.role]} Accept by {formatShortDate(invitation.expiresAt)}.

@@ -3,10 +3,9 @@ import type { AlertDetailResponse } from "@/api/generated";
 import { type Action, Dot, SectionHeader, Text } from "@/components";
 import { useSession } from "@/features/session";
 import { formatDateTime } from "@/lib/dates";
-import { joinFacts } from "@/lib/text";
+import { joinFacts, preventLineBreaks } from "@/lib/text";
 import { colors, sizes, spacing, type Tone, tones } from "@/theme";
 import { formatStatusChange, STATUS_DISPLAYS } from "../alertStatuses";
-import { preventLineBreaks } from "../alertText";
 
 type Props = { alert: AlertDetailResponse; action?: Action };
 

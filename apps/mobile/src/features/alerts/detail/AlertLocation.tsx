@@ -1,9 +1,8 @@
 import type { AlertResponse } from "@/api/generated";
 import { SectionHeader, showToast, Text } from "@/components";
 import { MiniMap } from "@/features/map/MiniMap";
-import { joinFacts } from "@/lib/text";
+import { joinFacts, preventLineBreaks } from "@/lib/text";
 import { useServices } from "@/services";
-import { preventLineBreaks } from "../alertText";
 
 const MAP_HEIGHT = 140;
 // About one metre.

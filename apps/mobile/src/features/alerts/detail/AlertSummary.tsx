@@ -2,11 +2,11 @@ import { StyleSheet, View } from "react-native";
 import type { AlertResponse } from "@/api/generated";
 import { Text } from "@/components";
 import { formatDateTime } from "@/lib/dates";
-import { joinFacts } from "@/lib/text";
+import { joinFacts, preventLineBreaks } from "@/lib/text";
 import { formatZoneTitle } from "@/lib/zones";
 import { spacing } from "@/theme";
 import { AlertStatusBadge } from "../AlertStatusBadge";
-import { formatAlertTitle, preventLineBreaks } from "../alertText";
+import { formatAlertTitle } from "../alertText";
 
 export function AlertSummary({ alert }: { alert: AlertResponse }) {
   const zone = formatZoneTitle(alert.zone);
@@ -31,7 +31,7 @@ export function AlertSummary({ alert }: { alert: AlertResponse }) {
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  title: { flex: 1 },
+  titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  title: { flexGrow: 1, maxWidth: "100%" },
   description: { marginTop: spacing.md },
 });

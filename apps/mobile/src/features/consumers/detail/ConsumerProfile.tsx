@@ -79,9 +79,12 @@ export function ConsumerProfile({ consumer }: { consumer: ConsumerResponse }) {
 const styles = StyleSheet.create({
   identity: {
     flexDirection: "row",
+    // A long name moves below the avatar, where its words have the full width.
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.lg,
+    columnGap: spacing.lg,
+    rowGap: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  lines: { flex: 1 },
+  lines: { maxWidth: "100%" },
 });

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import type { ConsumerResponse } from "@/api/generated";
 import { Avatar, Badge, Icon, RoundButton, SpringPressable, Text } from "@/components";
@@ -18,7 +19,11 @@ function getRestriction({ consent, isMinor }: ConsumerResponse): string | null {
   return isMinor ? "Under 18" : null;
 }
 
-export function ConsumerRow({ consumer, onGreet, isGreetingDisabled }: Props) {
+export const ConsumerRow = memo(function ConsumerRow({
+  consumer,
+  onGreet,
+  isGreetingDisabled,
+}: Props) {
   const { id, name, city, phone, email, upcomingOccasions } = consumer;
   const summary = joinFacts(city, phone ? formatPhone(phone) : email);
   const restriction = getRestriction(consumer);
@@ -33,8 +38,8 @@ export function ConsumerRow({ consumer, onGreet, isGreetingDisabled }: Props) {
       >
         <Avatar name={name} />
         <View style={styles.lines}>
-          <View style={styles.line}>
-            <Text variant="bodyStrong" numberOfLines={2} style={styles.lines}>
+          <View style={[styles.line, styles.nameLine]}>
+            <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
               {name}
             </Text>
             {restriction && <Badge label={restriction} />}
@@ -64,7 +69,7 @@ export function ConsumerRow({ consumer, onGreet, isGreetingDisabled }: Props) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
@@ -77,4 +82,6 @@ const styles = StyleSheet.create({
   },
   lines: { flex: 1 },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  nameLine: { flexWrap: "wrap" },
+  name: { flexGrow: 1, maxWidth: "100%" },
 });

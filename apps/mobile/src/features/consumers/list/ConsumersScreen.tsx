@@ -67,7 +67,7 @@ export function ConsumersScreen() {
         icon="people-outline"
         title="No consumers yet"
         message="People who join your consumer app appear here, with those an admin adds."
-        action={isAdmin ? { ...addAction, label: "Add your first consumer" } : undefined}
+        action={isAdmin ? { ...addAction, label: "Add a consumer" } : undefined}
       />
     );
   }

@@ -1,12 +1,12 @@
 /** The pieces of a table that reads as one card, although each row is its own list item. */
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { ProductResponse, RowErrorResponse } from "@/api/generated";
 import { Divider, Text } from "@/components";
 import { formatDate } from "@/lib/dates";
 import { formatPrice } from "@/lib/money";
 import { formatNumber } from "@/lib/numbers";
-import { joinFacts } from "@/lib/text";
+import { formatProductName, joinFacts } from "@/lib/text";
 import { colors, radii, sizes, spacing } from "@/theme";
 
 export function TableHeading({ left, right }: { left: string; right: string }) {
@@ -35,11 +35,11 @@ function TableRow({ children }: { children: ReactNode }) {
   );
 }
 
-export function ProductRow({ product }: { product: ProductResponse }) {
+export const ProductRow = memo(function ProductRow({ product }: { product: ProductResponse }) {
   return (
     <TableRow>
       <View style={styles.line}>
-        <Text style={styles.left}>{product.name}</Text>
+        <Text style={styles.left}>{formatProductName(product.name)}</Text>
         <Text variant="mono" align="right" style={styles.right}>
           {`${formatPrice(product.price)} × ${formatNumber(product.unitsSold)}`}
         </Text>
@@ -54,7 +54,7 @@ export function ProductRow({ product }: { product: ProductResponse }) {
       </View>
     </TableRow>
   );
-}
+});
 
 export function ErrorRow({ error }: { error: RowErrorResponse }) {
   return (
