@@ -24,7 +24,7 @@ const STATUS_MESSAGES: Partial<Record<number, string>> = {
   403: "Your role doesn’t allow this. Ask an admin of your brand.",
   404: "This is no longer here. It may have been deleted.",
   409: "This changed while you were working on it. Refresh and try again.",
-  413: "That is too large to send. Choose something smaller.",
+  413: "That is too large to send: the limit is 1 MB. Shorten it and try again.",
   422: "Some details aren’t valid. Check them and try again.",
   429: "Too many attempts. Wait a few minutes and try again.",
 };

@@ -1,6 +1,13 @@
 import type { AxiosProgressEvent } from "axios";
 import { filePicker } from "@/services/device/filePicker";
-import { API_URL, apiError, createFakeServices, type FakeRequest, fakeApi } from "@/testing";
+import {
+  API_URL,
+  apiError,
+  createFakeServices,
+  type FakeRequest,
+  fakeApi,
+  stallRequest,
+} from "@/testing";
 import { isCancellation, UploadStalledError } from "./errors";
 import { uploadFile } from "./generated";
 import { useSessionTokenStore } from "./sessionToken";
@@ -21,7 +28,7 @@ const DOWNLOAD = { path: "/files/f1/original", fileName: "a.xlsx", mimeType: "ap
 
 beforeEach(() => {
   jest.useFakeTimers();
-  fakeApi.on("POST /files", () => new Promise(() => {}));
+  fakeApi.on("POST /files", stallRequest);
 });
 
 async function startUpload(options: { signal?: AbortSignal; onProgress?: () => void } = {}) {

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { ServicesContext } from "@/services";
-import { createFakeServices } from "@/testing";
+import { createFakeServices, pressButton } from "@/testing";
 import { Button, ChangeIndicator, DateTimeField, OfflineBanner, SearchField, TextField } from ".";
 
 beforeEach(() => jest.useFakeTimers({ now: Date.parse("2027-01-08T12:00:00+05:30") }));
@@ -15,11 +15,11 @@ test("a busy button ignores presses", () => {
   expect(onPress).not.toHaveBeenCalled();
 });
 
-test("a password is hidden until it is revealed", () => {
+test("a password is hidden until it is revealed", async () => {
   render(<TextField label="Password" value="secret" isPassword />);
   expect(screen.getByLabelText("Password")).toHaveProp("secureTextEntry", true);
 
-  fireEvent.press(screen.getByRole("button", { name: "Show password" }));
+  await pressButton("Show password");
 
   expect(screen.getByLabelText("Password")).toHaveProp("secureTextEntry", false);
 });

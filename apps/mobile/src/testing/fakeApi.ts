@@ -32,6 +32,13 @@ export function apiError(status: number, code: string, fields?: Partial<ErrorRes
   return new FakeFailure(status, { code, message: `Failed with ${code}`, ...fields });
 }
 
+export function buildPage<Item>(...items: Item[]) {
+  return { items, nextCursor: null };
+}
+
+/** A handler that never answers. */
+export const stallRequest = () => new Promise<never>(() => {});
+
 /** An in-memory API at the axios adapter level. A route is written as "GET /files/f1". */
 export const fakeApi = {
   on(route: string, handler: Handler): void {
@@ -40,6 +47,9 @@ export const fakeApi = {
   has: (route: string) => handlers.has(route),
   getRequests(route: string): FakeRequest[] {
     return requests.filter((entry) => entry.route === route).map((entry) => entry.request);
+  },
+  getBodies(route: string): unknown[] {
+    return fakeApi.getRequests(route).map(({ body }) => body);
   },
   disconnect(): void {
     isConnected = false;

@@ -10,8 +10,9 @@ import { fakeApi, handleFakeRequest } from "./fakeApi";
 import { API_URL } from "./fakeServices";
 
 export { buildSession, SESSION_TOKEN } from "./buildSession";
-export { apiError, type FakeRequest, fakeApi } from "./fakeApi";
+export { apiError, buildPage, type FakeRequest, fakeApi, stallRequest } from "./fakeApi";
 export { API_URL, createFakeServices } from "./fakeServices";
+export { fillField, findButton, getButton, pressButton } from "./interactions";
 export { getPathname, getSearchParams, renderScreen, SCREEN_PATH } from "./renderScreen";
 
 configure({ asyncUtilTimeout: 10_000 });

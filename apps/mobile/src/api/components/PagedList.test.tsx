@@ -1,6 +1,13 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Text } from "@/components";
-import { apiError, type FakeRequest, fakeApi, renderScreen } from "@/testing";
+import {
+  apiError,
+  type FakeRequest,
+  fakeApi,
+  findButton,
+  renderScreen,
+  stallRequest,
+} from "@/testing";
 import { listMembersInfiniteOptions } from "../generated/@tanstack/react-query.gen";
 import { invalidateTags } from "../queryClient";
 import { useCursorList } from "../useCursorList";
@@ -28,7 +35,7 @@ const buildPage = (email: string, nextCursor: string | null = null) => ({
 });
 
 test("shows the skeleton while the first page loads", async () => {
-  fakeApi.on("GET /members", () => new Promise(() => {}));
+  fakeApi.on("GET /members", stallRequest);
 
   await renderScreen(<MemberList />);
 
@@ -68,7 +75,7 @@ test("keeps the loaded rows when the next page fails", async () => {
 test("loads the rows when Retry follows a failure", async () => {
   fakeApi.on("GET /members", apiError(500, "internal_error"));
   await renderScreen(<MemberList />);
-  const retryButton = await screen.findByRole("button", { name: "Retry" });
+  const retryButton = await findButton("Retry");
   fakeApi.on("GET /members", buildPage("first"));
 
   fireEvent.press(retryButton);

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import type { AlertDetailResponse } from "@/api/generated";
-import { apiError, fakeApi, getPathname, renderScreen } from "@/testing";
+import { apiError, fakeApi, getButton, getPathname, pressButton, renderScreen } from "@/testing";
 import { AlertDetailScreen } from "./AlertDetailScreen";
 import { buildAlert } from "./testData";
 
@@ -15,10 +15,7 @@ async function renderAlert(
   return result;
 }
 
-const getButton = (name: string | RegExp) => screen.getByRole("button", { name });
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole("button", { name }));
-const getSentBodies = () => fakeApi.getRequests("PATCH /alerts/a1").map(({ body }) => body);
+const getSentBodies = () => fakeApi.getBodies("PATCH /alerts/a1");
 const ADMIN_CONTROLS = ["Dismiss", "Confirm", "Investigate", "Add a note", "Export evidence"];
 
 async function enterNote(buttonName: string, note: string) {
@@ -33,6 +30,15 @@ test("opening an unread alert marks it read once", async () => {
 
   await waitFor(() => expect(fakeApi.getRequests("GET /alerts/a1")).toHaveLength(2));
   expect(getSentBodies()).toEqual([{ read: true }]);
+});
+
+test("marking an alert read does not refetch its checks", async () => {
+  fakeApi.on("PATCH /alerts/a1", buildAlert());
+
+  await renderAlert({ read: false });
+
+  await waitFor(() => expect(fakeApi.getRequests("GET /alerts/a1")).toHaveLength(2));
+  expect(fakeApi.getRequests("GET /alerts/a1/checks")).toHaveLength(1);
 });
 
 test("opening a read alert sends no change", async () => {
@@ -57,10 +63,13 @@ test("pressing the photo opens the viewer", async () => {
   expect(await screen.findByTestId("zoomable-photo")).toBeOnTheScreen();
 });
 
-test("a photo that was not kept is explained with its limit", async () => {
-  await renderAlert({ photoError: "image_too_large" });
+test.each([
+  ["image_too_large", /photo was over 8 MB/],
+  ["image_too_many_pixels", /photo was over 50 megapixels/],
+] as const)("a photo refused with %s is explained with its limit", async (photoError, message) => {
+  await renderAlert({ photoError });
 
-  expect(screen.getByText(/photo was over 8 MB/)).toBeOnTheScreen();
+  expect(screen.getByText(message)).toBeOnTheScreen();
 });
 
 test("the history shows each note with its author and time", async () => {

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
-import { fakeApi, renderScreen } from "@/testing";
+import { buildPage, fakeApi, renderScreen } from "@/testing";
 import { AlertListScreen } from "./AlertListScreen";
 import { buildAlert } from "./testData";
 
-beforeEach(() => fakeApi.on("GET /alerts", { items: [buildAlert()], nextCursor: null }));
+beforeEach(() => fakeApi.on("GET /alerts", buildPage(buildAlert())));
 
 test("the route's filters are sent to the API and stated above the list", async () => {
   const filters = { zone: "South", from: "2026-03-01", to: "2026-03-31", hideDismissed: "true" };

@@ -2,17 +2,24 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import type { AlertResponse } from "@/api/generated";
 import { usePushPermissionStore } from "@/features/push/usePushRegistration";
-import { apiError, fakeApi, getPathname, renderScreen, SCREEN_PATH } from "@/testing";
+import {
+  apiError,
+  buildPage,
+  fakeApi,
+  findButton,
+  getPathname,
+  pressButton,
+  renderScreen,
+  SCREEN_PATH,
+} from "@/testing";
 import { AlertsScreen } from "./AlertsScreen";
 import { buildAlert } from "./testData";
 
 function serveAlerts(items: AlertResponse[], unreadAlertCount = 0) {
-  fakeApi.on("GET /alerts", { items, nextCursor: null });
+  fakeApi.on("GET /alerts", buildPage(...items));
   fakeApi.on("GET /alerts/unread-count", { unreadAlertCount });
 }
 
-const findButton = (name: string | RegExp) => screen.findByRole("button", { name });
-const pressButton = async (name: string | RegExp) => fireEvent.press(await findButton(name));
 const expectQuery = (expected: Record<string, string>) =>
   waitFor(() => expect(fakeApi.getRequests("GET /alerts").at(-1)?.query).toEqual(expected));
 

@@ -2,7 +2,15 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import type { DashboardResponse } from "@/api/generated";
 import { buildFile } from "@/features/files/testData";
 import { DAY_MS, MINUTE_MS } from "@/lib/indiaTime";
-import { apiError, fakeApi, getPathname, getSearchParams, renderScreen } from "@/testing";
+import {
+  apiError,
+  fakeApi,
+  findButton,
+  getPathname,
+  getSearchParams,
+  renderScreen,
+  stallRequest,
+} from "@/testing";
 import { DashboardScreen } from "./DashboardScreen";
 
 const EMPTY_DASHBOARD: DashboardResponse = {
@@ -26,7 +34,7 @@ function renderDashboard(
   options?: Parameters<typeof renderScreen>[1],
 ) {
   fakeApi.on("GET /dashboard", { ...EMPTY_DASHBOARD, ...overrides });
-  fakeApi.on("GET /hotspots", () => new Promise(() => {}));
+  fakeApi.on("GET /hotspots", stallRequest);
   return renderScreen(<DashboardScreen />, options);
 }
 
@@ -56,7 +64,7 @@ describe("a new brand", () => {
   it("disables the upload while offline", async () => {
     await renderDashboard({}, { isOffline: true });
 
-    expect(await screen.findByRole("button", { name: "Upload a file" })).toBeDisabled();
+    expect(await findButton("Upload a file")).toBeDisabled();
   });
 });
 

@@ -1,13 +1,9 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { API_URL, apiError, fakeApi, renderScreen } from "@/testing";
+import { API_URL, apiError, fakeApi, getButton, pressButton, renderScreen } from "@/testing";
 import { AlertEvidenceSheet } from "./AlertEvidenceSheet";
 
 const sheet = <AlertEvidenceSheet alertId="a1" isVisible onClose={() => {}} />;
 const pack = { id: "e1", status: "pending", reportCount: 1, fileName: "pack.zip", sizeBytes: 2048 };
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function createPack() {
   await pressButton("Create pack");
@@ -64,7 +60,7 @@ test("offers another try when the build fails", async () => {
   await pressButton("Create pack");
 
   expect(await screen.findByText(/couldn’t be built/)).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "Create pack" })).toBeEnabled();
+  expect(getButton("Create pack")).toBeEnabled();
 });
 
 test("says when the pack expired before it was shared", async () => {

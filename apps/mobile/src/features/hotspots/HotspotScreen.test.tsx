@@ -1,18 +1,23 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { apiError, fakeApi, getPathname, renderScreen } from "@/testing";
+import {
+  apiError,
+  buildPage,
+  fakeApi,
+  findButton,
+  getButton,
+  getPathname,
+  pressButton,
+  renderScreen,
+} from "@/testing";
 import { HotspotScreen } from "./HotspotScreen";
 import { getRecentRange } from "./recentRange";
 import { buildHotspot } from "./testData";
 
 const params = { id: "h1" };
 
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
-
 beforeEach(() => {
   fakeApi.on("GET /hotspots/h1", buildHotspot());
-  fakeApi.on("GET /hotspots/h1/alerts", { items: [], nextCursor: null });
+  fakeApi.on("GET /hotspots/h1/alerts", buildPage());
   fakeApi.on("POST /hotspots/h1/status", { reportCount: 14 });
 });
 
@@ -42,8 +47,8 @@ test("an analyst gets no actions", async () => {
 test("the actions are disabled offline", async () => {
   await renderScreen(<HotspotScreen />, { params, isOffline: true });
 
-  expect(await screen.findByRole("button", { name: "Set status" })).toBeDisabled();
-  expect(screen.getByRole("button", { name: "Evidence pack" })).toBeDisabled();
+  expect(await findButton("Set status")).toBeDisabled();
+  expect(getButton("Evidence pack")).toBeDisabled();
 });
 
 test("says when the reports no longer form a hotspot", async () => {
@@ -116,7 +121,7 @@ describe("a hotspot too large for a pack", () => {
 
   test("names the limit and creates no pack", async () => {
     expect(await screen.findByText(/340 reports match, .* up to 200/)).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "Create pack" })).toBeDisabled();
+    expect(getButton("Create pack")).toBeDisabled();
   });
 
   test("is exported once narrowed by status", async () => {

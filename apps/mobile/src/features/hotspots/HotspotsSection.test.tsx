@@ -1,5 +1,13 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { apiError, fakeApi, getPathname, getSearchParams, renderScreen } from "@/testing";
+import {
+  apiError,
+  fakeApi,
+  findButton,
+  getButton,
+  getPathname,
+  getSearchParams,
+  renderScreen,
+} from "@/testing";
 import { HotspotsSection } from "./HotspotsSection";
 import { getRecentRange } from "./recentRange";
 import { buildHotspot } from "./testData";
@@ -11,8 +19,8 @@ test("marks only the rising hotspot", async () => {
 
   await renderScreen(<HotspotsSection />);
 
-  expect(await screen.findByRole("button", { name: /Delhi/ })).toHaveTextContent(/Rising/);
-  expect(screen.getByRole("button", { name: /Kanpur/ })).not.toHaveTextContent(/Rising/);
+  expect(await findButton(/Delhi/)).toHaveTextContent(/Rising/);
+  expect(getButton(/Kanpur/)).not.toHaveTextContent(/Rising/);
 });
 
 test("opens a hotspot for the last 30 days", async () => {
@@ -44,7 +52,7 @@ test("explains hotspots when there is none", async () => {
 test("loads on Retry after a failure", async () => {
   fakeApi.on("GET /hotspots", apiError(500, "internal_error"));
   await renderScreen(<HotspotsSection />);
-  const retryButton = await screen.findByRole("button", { name: "Retry" });
+  const retryButton = await findButton("Retry");
   fakeApi.on("GET /hotspots", { items, totalCount: 2 });
 
   fireEvent.press(retryButton);

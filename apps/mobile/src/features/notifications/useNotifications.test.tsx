@@ -4,7 +4,7 @@ import { useEventSocket } from "@/api/serverEvents";
 import { NotificationPermissionPrompt } from "@/features/push/NotificationPermissionPrompt";
 import { usePushPermissionStore } from "@/features/push/usePushRegistration";
 import type { PushMessage } from "@/services";
-import { buildSession, fakeApi, getPathname, renderScreen } from "@/testing";
+import { buildSession, fakeApi, getPathname, pressButton, renderScreen } from "@/testing";
 import { FakeWebSocket } from "@/testing/FakeWebSocket";
 import { useNotifications } from "./useNotifications";
 
@@ -28,7 +28,7 @@ beforeEach(() => {
   fakeApi.on("GET /alerts/a1", { productName: "Amla Hair Oil", city: "Mysuru", zone: "South" });
 });
 
-const listRegistrations = () => fakeApi.getRequests("PATCH /members/me").map(({ body }) => body);
+const listRegistrations = () => fakeApi.getBodies("PATCH /members/me");
 
 function emitPush(
   subscribe: (callback: (message: PushMessage) => void) => unknown,
@@ -84,7 +84,7 @@ test("does not ask again on return to the foreground after a denial", async () =
 test("links to the system settings when permission is denied", async () => {
   const { services } = await renderScreen(<MemberScreen />, { services: deniedServices() });
 
-  fireEvent.press(await screen.findByRole("button", { name: "Open settings" }));
+  await pressButton("Open settings");
 
   expect(services.system.openSettings).toHaveBeenCalled();
 });

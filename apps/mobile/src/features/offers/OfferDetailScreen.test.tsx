@@ -1,6 +1,13 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import type { OfferStatus } from "@/api/generated";
-import { apiError, fakeApi, getPathname, getSearchParams, renderScreen } from "@/testing";
+import {
+  apiError,
+  fakeApi,
+  getPathname,
+  getSearchParams,
+  pressButton,
+  renderScreen,
+} from "@/testing";
 import { OfferDetailScreen } from "./OfferDetailScreen";
 import { buildOffer } from "./testData";
 
@@ -15,10 +22,6 @@ function serveChange(route: string, status: OfferStatus) {
     fakeApi.on("GET /offers/o1", buildOffer({ status }));
     return buildOffer({ status });
   });
-}
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole("button", { name }));
 }
 
 function getActionButtons() {
@@ -53,8 +56,8 @@ test("every action is disabled offline", async () => {
 test("cancelling the confirmation withdraws nothing", async () => {
   await renderOffer("live");
 
-  pressButton("Withdraw");
-  pressButton("Cancel");
+  await pressButton("Withdraw");
+  await pressButton("Cancel");
 
   expect(fakeApi.getRequests("POST /offers/o1/withdraw")).toEqual([]);
 });
@@ -63,8 +66,8 @@ test("a confirmed withdrawal shows the new status", async () => {
   await renderOffer("live");
   serveChange("POST /offers/o1/withdraw", "withdrawn");
 
-  pressButton("Withdraw");
-  pressButton("Withdraw");
+  await pressButton("Withdraw");
+  await pressButton("Withdraw");
 
   expect(await screen.findByText("Consumers no longer see this")).toBeOnTheScreen();
 });
@@ -73,8 +76,8 @@ test("a confirmed draft is published", async () => {
   await renderOffer("draft");
   serveChange("POST /offers/o1/publish", "live");
 
-  pressButton("Publish");
-  pressButton("Publish");
+  await pressButton("Publish");
+  await pressButton("Publish");
 
   expect(await screen.findByText("Your offer is live")).toBeOnTheScreen();
 });
@@ -83,8 +86,8 @@ test("publishing a draft that has ended says what to do", async () => {
   await renderOffer("draft");
   fakeApi.on("POST /offers/o1/publish", apiError(422, "offer_ended"));
 
-  pressButton("Publish");
-  pressButton("Publish");
+  await pressButton("Publish");
+  await pressButton("Publish");
 
   expect(await screen.findByText(/Choose a later end/)).toBeOnTheScreen();
 });
@@ -93,8 +96,8 @@ test("deleting a draft leaves its screen", async () => {
   await renderOffer("draft");
   fakeApi.on("DELETE /offers/o1", "");
 
-  pressButton("Delete");
-  pressButton("Delete draft");
+  await pressButton("Delete");
+  await pressButton("Delete draft");
 
   await waitFor(() => expect(getPathname()).toBe("/"));
 });
@@ -102,7 +105,7 @@ test("deleting a draft leaves its screen", async () => {
 test("Duplicate opens a new form from this offer", async () => {
   await renderOffer("expired");
 
-  pressButton("Duplicate");
+  await pressButton("Duplicate");
 
   expect(getPathname()).toBe("/offers/new");
   expect(getSearchParams()).toMatchObject({ sourceId: "o1" });

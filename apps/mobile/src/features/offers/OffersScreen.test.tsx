@@ -1,6 +1,15 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import type { OfferResponse } from "@/api/generated";
-import { type FakeRequest, fakeApi, getPathname, renderScreen } from "@/testing";
+import {
+  buildPage,
+  type FakeRequest,
+  fakeApi,
+  findButton,
+  getButton,
+  getPathname,
+  pressButton,
+  renderScreen,
+} from "@/testing";
 import { OffersScreen } from "./OffersScreen";
 import { buildOffer, getInstantInDays } from "./testData";
 
@@ -27,7 +36,7 @@ test("pressing a card opens the offer", async () => {
   serveOffers([buildOffer()]);
   await renderScreen(<OffersScreen />);
 
-  fireEvent.press(await screen.findByRole("button", { name: /Sankranti/ }));
+  await pressButton(/Sankranti/);
 
   expect(getPathname()).toBe("/offers/o1");
 });
@@ -36,9 +45,9 @@ test("a filter with no offers says so and can be cleared", async () => {
   serveOffers([buildOffer()]);
   await renderScreen(<OffersScreen />);
 
-  fireEvent.press(screen.getByRole("button", { name: "Draft" }));
+  await pressButton("Draft");
   expect(await screen.findByText("You have no draft offers.")).toBeOnTheScreen();
-  fireEvent.press(screen.getByRole("button", { name: "Clear filters" }));
+  await pressButton("Clear filters");
 
   expect(await screen.findByText("Sankranti hair care week")).toBeOnTheScreen();
 });
@@ -49,7 +58,7 @@ test("the list is refetched when the next offer starts", async () => {
     const isFirstRequest = fakeApi.getRequests("GET /offers/summary").length === 1;
     return { ...SUMMARY, secondsUntilNextChange: isFirstRequest ? 0.01 : null };
   });
-  fakeApi.on("GET /offers", { items: [buildOffer({ status: "scheduled" })], nextCursor: null });
+  fakeApi.on("GET /offers", buildPage(buildOffer({ status: "scheduled" })));
 
   await renderScreen(<OffersScreen />);
 
@@ -61,7 +70,7 @@ test("a copy fetched while the offer was live shows it as expired after its end"
 
   await renderScreen(<OffersScreen />, { isOffline: true });
 
-  expect(await screen.findByRole("button", { name: /Sankranti.*Expired/ })).toBeOnTheScreen();
+  expect(await findButton(/Sankranti.*Expired/)).toBeOnTheScreen();
 });
 
 test("an admin without offers is invited to create one", async () => {
@@ -69,7 +78,7 @@ test("an admin without offers is invited to create one", async () => {
   await renderScreen(<OffersScreen />);
   await screen.findByText("No offers yet");
 
-  fireEvent.press(screen.getByRole("button", { name: "New offer" }));
+  await pressButton("New offer");
 
   expect(getPathname()).toBe("/offers/new");
 });
@@ -101,5 +110,5 @@ test("New offer is disabled offline", async () => {
   await renderScreen(<OffersScreen />, { isOffline: true });
 
   await screen.findByText("Sankranti hair care week");
-  expect(screen.getByRole("button", { name: "New offer" })).toBeDisabled();
+  expect(getButton("New offer")).toBeDisabled();
 });

@@ -1,14 +1,11 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import type { ReportExportResponse } from "@/api/generated";
-import { fakeApi, renderScreen } from "@/testing";
+import { buildPage, fakeApi, findButton, getButton, pressButton, renderScreen } from "@/testing";
 import { ExportHistoryScreen } from "./ExportHistoryScreen";
 import { buildExport } from "./testData";
 
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole("button", { name }));
-
 async function openExport(overrides: Partial<ReportExportResponse>) {
-  fakeApi.on("GET /reports/exports", { items: [buildExport(overrides)], nextCursor: null });
+  fakeApi.on("GET /reports/exports", buildPage(buildExport(overrides)));
   fakeApi.on("GET /reports/recipients", { items: [] });
   const { services } = await renderScreen(<ExportHistoryScreen />, { role: "analyst" });
   await pressButton(/^Sales · Q1 · FY 2026–27/);
@@ -48,14 +45,14 @@ it("offers the earlier recipients when it reached them all", async () => {
 
   await pressButton("Send again");
 
-  expect(await screen.findByRole("button", { name: "Remove a@example.com" })).toBeOnTheScreen();
+  expect(await findButton("Remove a@example.com")).toBeOnTheScreen();
 });
 
 it("enables Download when a pending export becomes ready", async () => {
   await openExport({ format: "csv", status: "pending" });
-  expect(await screen.findByRole("button", { name: "Download" })).toBeDisabled();
+  expect(await findButton("Download")).toBeDisabled();
 
-  fakeApi.on("GET /reports/exports", { items: [buildExport()], nextCursor: null });
+  fakeApi.on("GET /reports/exports", buildPage(buildExport()));
 
-  await waitFor(() => expect(screen.getByRole("button", { name: "Download" })).toBeEnabled());
+  await waitFor(() => expect(getButton("Download")).toBeEnabled());
 });

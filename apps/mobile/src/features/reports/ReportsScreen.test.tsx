@@ -2,7 +2,16 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { queryClient } from "@/api";
 import { getReportQueryKey } from "@/api/generated/@tanstack/react-query.gen";
 import { getCurrentPeriod } from "@/lib/periods";
-import { apiError, fakeApi, getPathname, getSearchParams, renderScreen } from "@/testing";
+import {
+  apiError,
+  fakeApi,
+  getButton,
+  getPathname,
+  getSearchParams,
+  pressButton,
+  renderScreen,
+  stallRequest,
+} from "@/testing";
 import { ReportsScreen } from "./ReportsScreen";
 import type { Report } from "./reportText";
 import {
@@ -15,8 +24,6 @@ import {
 } from "./testData";
 
 const getLastQuery = () => fakeApi.getRequests("GET /reports").at(-1)?.query;
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole("button", { name }));
 
 function renderReport(report: Report, params: Record<string, string> = {}) {
   fakeApi.on("GET /reports", report);
@@ -118,7 +125,7 @@ describe("counterfeit", () => {
   it("keeps the chart in place while the filtered report loads", async () => {
     await renderReport(buildCounterfeitReport());
     await screen.findByLabelText(/^West, 6/);
-    fakeApi.on("GET /reports", () => new Promise(() => {}));
+    fakeApi.on("GET /reports", stallRequest);
 
     fireEvent(screen.getByLabelText("Hide dismissed"), "valueChange", true);
 
@@ -188,6 +195,6 @@ it("reopens the last report offline, with Download and Email disabled", async ()
   await renderScreen(<ReportsScreen />, { isOffline: true });
 
   expect(screen.getByLabelText(/^West, 6/)).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "Download" })).toBeDisabled();
-  expect(screen.getByRole("button", { name: "Email" })).toBeDisabled();
+  expect(getButton("Download")).toBeDisabled();
+  expect(getButton("Email")).toBeDisabled();
 });

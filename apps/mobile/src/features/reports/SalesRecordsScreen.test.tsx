@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { fakeApi, renderScreen } from "@/testing";
+import { buildPage, fakeApi, renderScreen } from "@/testing";
 import { SalesRecordsScreen } from "./SalesRecordsScreen";
 import { buildSalesReport, buildSlice, Q1 } from "./testData";
 
@@ -15,7 +15,7 @@ const SALE = {
 beforeEach(() => {
   const grouped = ["Combs", "Gifts"].map((label) => buildSlice(label, { isGrouped: true }));
   fakeApi.on("GET /reports", buildSalesReport({ slices: [buildSlice("Hair care"), ...grouped] }));
-  fakeApi.on("GET /reports/records", { items: [SALE], nextCursor: null });
+  fakeApi.on("GET /reports/records", buildPage(SALE));
 });
 
 const getRecordsQuery = () => fakeApi.getRequests("GET /reports/records")[0]?.query;

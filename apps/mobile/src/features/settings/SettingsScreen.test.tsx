@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Switch } from "react-native";
 import { useSessionTokenStore } from "@/api/sessionToken";
-import { apiError, buildSession, fakeApi, getPathname, renderScreen } from "@/testing";
+import { apiError, buildSession, fakeApi, getPathname, pressButton, renderScreen } from "@/testing";
 import { AboutScreen } from "./AboutScreen";
 import { BrandProfileScreen } from "./BrandProfileScreen";
 import { SettingsScreen } from "./SettingsScreen";
@@ -47,8 +47,8 @@ test("an analyst cannot open the brand profile", async () => {
 test("a confirmed sign-out ends the session", async () => {
   await renderScreen(<SettingsScreen />);
 
-  fireEvent.press(screen.getByRole("button", { name: "Sign out" }));
-  fireEvent.press(screen.getByRole("button", { name: "Sign out" }));
+  await pressButton("Sign out");
+  await pressButton("Sign out");
 
   await waitFor(() => expect(useSessionTokenStore.getState().token).toBeNull());
 });
@@ -58,7 +58,7 @@ test("the brand profile is saved", async () => {
   await renderScreen(<BrandProfileScreen />);
   fireEvent.changeText(screen.getByLabelText("Brand name"), "Kesari");
 
-  fireEvent.press(screen.getByRole("button", { name: "Save" }));
+  await pressButton("Save");
 
   await waitFor(() => expect(getPathname()).toBe("/"));
   expect(fakeApi.getRequests("PUT /brands/current")[0]?.body).toEqual({

@@ -1,8 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent } from "@testing-library/react-native";
 import { Fragment } from "react";
 import { Platform } from "react-native";
-import { renderScreen } from "@/testing";
+import { getButton, renderScreen } from "@/testing";
 import type { DatePickerRequest } from "../types";
 import { createDatePicker } from "./datePicker";
 
@@ -29,12 +29,12 @@ async function openPicker(request: DatePickerRequest) {
     nativeProps,
     chooseValue(date: Date) {
       act(() => nativeProps.onValueChange({}, date));
-      if (!isAndroid) fireEvent.press(screen.getByRole("button", { name: "Done" }));
+      if (!isAndroid) fireEvent.press(getButton("Done"));
       return result;
     },
     dismiss() {
       if (isAndroid) nativeProps.onDismiss();
-      else fireEvent.press(screen.getByRole("button", { name: "Close" }));
+      else fireEvent.press(getButton("Close"));
       return result;
     },
   };

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import type { ConsumerResponse } from "@/api/generated";
-import { apiError, fakeApi, getPathname, renderScreen } from "@/testing";
+import { apiError, buildPage, fakeApi, getPathname, pressButton, renderScreen } from "@/testing";
 import { buildConsumer } from "../testData";
 import { ConsumerScreen } from "./ConsumerScreen";
 
@@ -16,21 +16,18 @@ async function renderConsumer(
   options: Parameters<typeof renderScreen>[1] = {},
 ) {
   fakeApi.on("GET /consumers/c1", buildConsumer(overrides));
-  fakeApi.on("GET /alerts", { items: [], nextCursor: null });
-  fakeApi.on("GET /offers/live", { items: [OFFER], nextCursor: null });
+  fakeApi.on("GET /alerts", buildPage());
+  fakeApi.on("GET /offers/live", buildPage(OFFER));
   const result = await renderScreen(<ConsumerScreen />, { params: { id: "c1" }, ...options });
   await screen.findByText("They haven’t reported a counterfeit.");
   return jest.mocked(result.services.system.openUrl);
 }
 
-const pressButton = (name: string | RegExp) =>
-  fireEvent.press(screen.getByRole("button", { name }));
-
 async function chooseOffer() {
   const name = /^Include a live offer/;
   await waitFor(() => expect(screen.getByRole("button", { name })).toBeEnabled());
-  pressButton(name);
-  pressButton(/Hair week/);
+  await pressButton(name);
+  await pressButton(/Hair week/);
 }
 
 test("consent is shown with its date and source", async () => {
@@ -41,10 +38,10 @@ test("consent is shown with its date and source", async () => {
 
 test("the consent row opens every earlier change", async () => {
   const change = { id: "h1", consent: false, source: "manual", changedAt: "2024-03-05T04:30:00Z" };
-  fakeApi.on("GET /consumers/c1/consent-changes", { items: [change], nextCursor: null });
+  fakeApi.on("GET /consumers/c1/consent-changes", buildPage(change));
   await renderConsumer();
 
-  pressButton(/Consents to promotions/);
+  await pressButton(/Consents to promotions/);
 
   expect(await screen.findByText(/^5 Mar 2024.* · Recorded by an admin$/)).toBeOnTheScreen();
 });
@@ -55,17 +52,17 @@ test.each([
 ])("%s opens the phone's own app", async (label, expectedUrl) => {
   const openUrl = await renderConsumer();
 
-  pressButton(label);
+  await pressButton(label);
 
   expect(openUrl).toHaveBeenCalledWith(expectedUrl);
 });
 
 test("a greeting offers the live offers of the consumer's zone", async () => {
   const openUrl = await renderConsumer();
-  pressButton("Greet");
+  await pressButton("Greet");
 
   await chooseOffer();
-  pressButton("WhatsApp");
+  await pressButton("WhatsApp");
 
   expect(fakeApi.getRequests("GET /offers/live")[0]?.query.zone).toBe("West");
   expect(new URL(String(openUrl.mock.lastCall)).searchParams.get("text")).toBe(
@@ -76,11 +73,11 @@ test("a greeting offers the live offers of the consumer's zone", async () => {
 
 test("choosing an offer keeps an edited message", async () => {
   const openUrl = await renderConsumer();
-  pressButton("Greet");
+  await pressButton("Greet");
   fireEvent.changeText(screen.getByLabelText("Message"), "नमस्ते");
 
   await chooseOffer();
-  pressButton("SMS");
+  await pressButton("SMS");
 
   expect(decodeURIComponent(String(openUrl.mock.lastCall))).toContain("body=नमस्ते\n\nHair week");
 });
@@ -89,7 +86,7 @@ test("a missing app is named", async () => {
   const openUrl = await renderConsumer();
   openUrl.mockRejectedValue(new Error("No handler for the URL"));
 
-  pressButton("Email");
+  await pressButton("Email");
 
   expect(await screen.findByText("There’s no mail app on this phone.")).toBeOnTheScreen();
 });
@@ -119,8 +116,8 @@ test.each([
   fakeApi.on("DELETE /consumers/c1", response);
   await renderConsumer();
 
-  pressButton("Delete");
-  pressButton("Delete");
+  await pressButton("Delete");
+  await pressButton("Delete");
 
   await screen.findByText("Consumer deleted");
   expect(getPathname()).toBe("/");
@@ -130,8 +127,8 @@ test("a failed deletion is explained in the dialog", async () => {
   fakeApi.on("DELETE /consumers/c1", apiError(500, "internal_error"));
   await renderConsumer();
 
-  pressButton("Delete");
-  pressButton("Delete");
+  await pressButton("Delete");
+  await pressButton("Delete");
 
   expect(await screen.findByText(/Something went wrong on our side/)).toBeOnTheScreen();
 });

@@ -1,14 +1,17 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { invalidateTags } from "@/api";
-import { apiError, fakeApi, getPathname, renderScreen } from "@/testing";
+import {
+  apiError,
+  fakeApi,
+  fillField,
+  getButton,
+  getPathname,
+  pressButton,
+  renderScreen,
+} from "@/testing";
 import { buildConsumer } from "../testData";
 import { EditConsumerScreen } from "./EditConsumerScreen";
 import { NewConsumerScreen } from "./NewConsumerScreen";
-
-const pressButton = (name: string | RegExp) =>
-  fireEvent.press(screen.getByRole("button", { name }));
-const enterText = (label: string, text: string) =>
-  fireEvent.changeText(screen.getByLabelText(label), text);
 
 async function renderEditForm() {
   fakeApi.on("GET /consumers/c1", buildConsumer());
@@ -28,12 +31,12 @@ beforeEach(() => fakeApi.on("GET /zones/states", { items: [{ name: "Goa", zone: 
 test("a new consumer is saved without consent and opened", async () => {
   fakeApi.on("POST /consumers", buildConsumer());
   await renderScreen(<NewConsumerScreen />);
-  enterText("Name", " Asha Verma ");
-  await waitFor(() => expect(screen.getByRole("button", { name: /^State/ })).toBeEnabled());
-  pressButton(/^State/);
-  pressButton(/Goa/);
+  await fillField("Name", " Asha Verma ");
+  await waitFor(() => expect(getButton(/^State/)).toBeEnabled());
+  await pressButton(/^State/);
+  await pressButton(/Goa/);
 
-  pressButton("Save");
+  await pressButton("Save");
 
   await waitFor(() => expect(getPathname()).toBe("/consumers/c1"));
   expect(fakeApi.getRequests("POST /consumers")[0]?.body).toMatchObject({
@@ -50,9 +53,9 @@ test.each([
   ["Phone", "98765", "Enter a 10-digit number, with or without +91."],
 ])("an invalid %s gets its message and is kept", async (label, text, message) => {
   await renderScreen(<NewConsumerScreen />);
-  enterText(label, text);
+  await fillField(label, text);
 
-  pressButton("Save");
+  await pressButton("Save");
 
   await screen.findByText(message);
   expect(screen.getByLabelText(label).props.value).toBe(text);
@@ -61,10 +64,10 @@ test.each([
 test("a birthday in the future is refused", async () => {
   const datePicker = { pick: async () => "2199-01-01" };
   await renderScreen(<NewConsumerScreen />, { services: { datePicker } });
-  pressButton(/^Birthday/);
+  await pressButton(/^Birthday/);
   await screen.findByText("1 Jan 2199");
 
-  pressButton("Save");
+  await pressButton("Save");
 
   expect(await screen.findByText("A birthday can’t be in the future.")).toBeOnTheScreen();
 });
@@ -73,12 +76,12 @@ test("a duplicate links to the existing record", async () => {
   const details = { fieldErrors: { phone: "duplicate" }, existingId: "c9" };
   fakeApi.on("POST /consumers", apiError(409, "duplicate_phone", details));
   await renderScreen(<NewConsumerScreen />);
-  enterText("Name", "Asha");
-  enterText("Phone", "98765 43210");
-  pressButton("Save");
+  await fillField("Name", "Asha");
+  await fillField("Phone", "98765 43210");
+  await pressButton("Save");
   await screen.findByText("Another consumer already has this phone number.");
 
-  pressButton("Open their record");
+  await pressButton("Open their record");
 
   expect(getPathname()).toBe("/consumers/c9");
 });
@@ -86,9 +89,9 @@ test("a duplicate links to the existing record", async () => {
 test("a failed save keeps the input", async () => {
   fakeApi.on("POST /consumers", apiError(500, "internal_error"));
   await renderScreen(<NewConsumerScreen />);
-  enterText("Name", "Asha");
+  await fillField("Name", "Asha");
 
-  pressButton("Save");
+  await pressButton("Save");
 
   await screen.findByText(/Something went wrong on our side/);
   expect(screen.getByDisplayValue("Asha")).toBeOnTheScreen();
@@ -96,10 +99,10 @@ test("a failed save keeps the input", async () => {
 
 test("an edit sends only the changed fields, also after a refetch", async () => {
   await renderEditForm();
-  enterText("City", "Nashik");
+  await fillField("City", "Nashik");
   await refetchWithWithdrawnConsent();
 
-  pressButton("Save");
+  await pressButton("Save");
 
   await screen.findByText("Changes saved");
   expect(fakeApi.getRequests("PATCH /consumers/c1")[0]?.body).toEqual({ city: "Nashik" });
@@ -107,10 +110,10 @@ test("an edit sends only the changed fields, also after a refetch", async () => 
 
 test("leaving an edited form asks first, also after a refetch", async () => {
   await renderEditForm();
-  enterText("City", "Nashik");
+  await fillField("City", "Nashik");
   await refetchWithWithdrawnConsent();
 
-  pressButton("Back");
+  await pressButton("Back");
 
   expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
 });

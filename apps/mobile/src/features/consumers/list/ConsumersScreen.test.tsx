@@ -1,6 +1,14 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import type { ConsumerResponse } from "@/api/generated";
-import { apiError, fakeApi, getPathname, renderScreen } from "@/testing";
+import {
+  apiError,
+  fakeApi,
+  findButton,
+  getButton,
+  getPathname,
+  pressButton,
+  renderScreen,
+} from "@/testing";
 import { buildConsumer } from "../testData";
 import { ConsumersScreen } from "./ConsumersScreen";
 
@@ -11,14 +19,11 @@ function serveConsumers(...items: ConsumerResponse[]) {
   }));
 }
 
-const showOccasions = () =>
-  fireEvent.press(screen.getByRole("button", { name: "Upcoming occasions" }));
-
 test("a row opens its consumer", async () => {
   serveConsumers(buildConsumer());
   await renderScreen(<ConsumersScreen />);
 
-  fireEvent.press(await screen.findByRole("button", { name: /Asha Verma.*Birthday in 10 days/ }));
+  await pressButton(/Asha Verma.*Birthday in 10 days/);
 
   expect(getPathname()).toBe("/consumers/c1");
 });
@@ -27,7 +32,7 @@ test("the occasions filter is sent to the server", async () => {
   serveConsumers();
   await renderScreen(<ConsumersScreen />);
 
-  showOccasions();
+  await pressButton("Upcoming occasions");
 
   expect(await screen.findByText("No occasions coming up")).toBeOnTheScreen();
   expect(fakeApi.getRequests("GET /consumers").at(-1)?.query).toEqual({
@@ -43,9 +48,9 @@ test.each([
   serveConsumers(buildConsumer(), restricted);
   await renderScreen(<ConsumersScreen />);
 
-  showOccasions();
+  await pressButton("Upcoming occasions");
 
-  await screen.findByRole("button", { name: "Greet Asha Verma" });
+  await findButton("Greet Asha Verma");
   expect(screen.getByText(label)).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Greet Dev Rao" })).toBeNull();
 });
@@ -56,7 +61,7 @@ test("a search without a match can be cleared", async () => {
   fireEvent.changeText(screen.getByLabelText("Search name, email, phone or city"), "100%");
   await screen.findByText("Nothing matches “100%”.");
 
-  fireEvent.press(screen.getByRole("button", { name: "Clear search" }));
+  await pressButton("Clear search");
 
   expect(await screen.findByText("Asha Verma")).toBeOnTheScreen();
 });
@@ -74,7 +79,7 @@ test("adding is disabled offline", async () => {
   fakeApi.disconnect();
   await renderScreen(<ConsumersScreen />, { isOffline: true });
 
-  await waitFor(() => expect(screen.getByRole("button", { name: "Add consumer" })).toBeDisabled());
+  await waitFor(() => expect(getButton("Add consumer")).toBeDisabled());
 });
 
 test("an offline search filters the saved consumers and says how many there are", async () => {

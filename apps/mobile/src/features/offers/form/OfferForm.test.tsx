@@ -1,7 +1,15 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { BYTES_PER_MB } from "@/lib/fileSizes";
 import { formatZone, ZONES } from "@/lib/zones";
-import { apiError, fakeApi, getPathname, renderScreen, SCREEN_PATH } from "@/testing";
+import {
+  apiError,
+  fakeApi,
+  findButton,
+  getPathname,
+  pressButton,
+  renderScreen,
+  SCREEN_PATH,
+} from "@/testing";
 import { buildOffer, getInstantInDays } from "../testData";
 import { EditOfferScreen } from "./EditOfferScreen";
 import { NewOfferScreen } from "./NewOfferScreen";
@@ -12,10 +20,6 @@ const IMAGE = {
   uri: "file:///banner.jpg",
   formPart: new Blob(),
 };
-
-async function pressButton(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole("button", { name })));
-}
 
 async function renderFilledForm(options?: Parameters<typeof renderScreen>[1]) {
   fakeApi.on("POST /offers", buildOffer({ status: "draft" }));
@@ -30,7 +34,7 @@ async function publishForm() {
   await pressButton("Publish");
 }
 
-const getCreatedBodies = () => fakeApi.getRequests("POST /offers").map(({ body }) => body);
+const getCreatedBodies = () => fakeApi.getBodies("POST /offers");
 
 test("the preview follows the typed text", async () => {
   await renderFilledForm();
@@ -134,20 +138,24 @@ test("an uploaded image is saved with the offer", async () => {
   fakeApi.on("POST /offer-images", { id: "i1" });
   await renderFilledForm({ services: { filePicker: { pickImage: async () => IMAGE } } });
   await pressButton("Add an image");
-  await screen.findByRole("button", { name: "Change image" });
+  await findButton("Change image");
 
   await pressButton("Save draft");
 
   await waitFor(() => expect(getCreatedBodies()).toMatchObject([{ imageId: "i1" }]));
 });
 
-test("a file that is no image is reported beside the field", async () => {
-  fakeApi.on("POST /offer-images", apiError(422, "image_unreadable"));
+test.each([
+  ["image_unreadable", 422, /isn’t an image we can read/],
+  ["image_too_many_pixels", 422, /over 50 megapixels/],
+  ["image_too_large", 413, /over 8 MB/],
+])("an image refused with %s is explained beside the field", async (code, status, message) => {
+  fakeApi.on("POST /offer-images", apiError(status, code));
   await renderFilledForm({ services: { filePicker: { pickImage: async () => IMAGE } } });
 
   await pressButton("Add an image");
 
-  expect(await screen.findByText(/isn’t an image we can read/)).toBeOnTheScreen();
+  expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
 test("an image over 8 MB is refused before it is sent", async () => {

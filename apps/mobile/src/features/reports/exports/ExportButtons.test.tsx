@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { API_URL, apiError, fakeApi, renderScreen } from "@/testing";
+import { API_URL, apiError, fakeApi, pressButton, renderScreen } from "@/testing";
 import { buildExport, COUNTERFEIT_Q1 } from "../testData";
 import { ExportButtons } from "./ExportButtons";
 
@@ -7,9 +7,7 @@ const QUERY = { ...COUNTERFEIT_Q1, hideDismissed: true };
 const BOARD = "board@example.com";
 const AUDITOR = "auditor@example.com";
 
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole("button", { name }));
-const getEmailBodies = () => fakeApi.getRequests("POST /reports/email").map(({ body }) => body);
+const getEmailBodies = () => fakeApi.getBodies("POST /reports/email");
 
 function renderButtons() {
   fakeApi.on("GET /reports/recipients", { items: [AUDITOR] });

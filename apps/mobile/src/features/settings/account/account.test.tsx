@@ -1,10 +1,8 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import type { Role } from "@/api/generated";
-import { apiError, buildSession, fakeApi, renderScreen } from "@/testing";
+import { apiError, buildPage, buildSession, fakeApi, getButton, renderScreen } from "@/testing";
 import { DeleteAccountScreen } from "./DeleteAccountScreen";
 import { PasswordScreen } from "./PasswordScreen";
-
-const getButton = (name: string) => screen.getByRole("button", { name });
 
 function refusePassword(code: string) {
   const fieldErrors = { currentPassword: code };
@@ -18,7 +16,7 @@ function submitNewPassword() {
 
 async function renderDeletion(...otherRoles: Role[]) {
   const others = otherRoles.map((role) => buildSession({ id: role, role }).member);
-  fakeApi.on("GET /members", { items: [buildSession().member, ...others], nextCursor: null });
+  fakeApi.on("GET /members", buildPage(buildSession().member, ...others));
   fakeApi.on("POST /auth/delete-account", null);
   await renderScreen(<DeleteAccountScreen />);
   await screen.findByText("Your account is erased");

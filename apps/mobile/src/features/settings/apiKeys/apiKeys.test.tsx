@@ -1,32 +1,30 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { fakeApi, renderScreen } from "@/testing";
+import { buildPage, fakeApi, pressButton, renderScreen } from "@/testing";
 import { ApiKeysScreen } from "./ApiKeysScreen";
 import { NewApiKeyScreen } from "./NewApiKeyScreen";
 
 const API_KEY = { id: "k1", name: "Production", keySuffix: "x9Zq", lastUsedAt: null };
 
-beforeEach(() => fakeApi.on("GET /api-keys", { items: [API_KEY], nextCursor: null }));
+beforeEach(() => fakeApi.on("GET /api-keys", buildPage(API_KEY)));
 
 test("a new key can be copied", async () => {
   fakeApi.on("POST /api-keys", { id: "k2", key: "parakh_secret" });
   const { services } = await renderScreen(<NewApiKeyScreen />);
   fireEvent.changeText(screen.getByLabelText("Key name"), "Staging");
-  fireEvent.press(screen.getByRole("button", { name: "Create key" }));
+  await pressButton("Create key");
 
-  fireEvent.press(await screen.findByRole("button", { name: "Copy key" }));
+  await pressButton("Copy key");
 
   await screen.findByText("Key copied");
   expect(services.system.copyText).toHaveBeenCalledWith("parakh_secret");
 });
 
 test("a revoked key leaves the list", async () => {
-  fakeApi.on("DELETE /api-keys/k1", () =>
-    fakeApi.on("GET /api-keys", { items: [], nextCursor: null }),
-  );
+  fakeApi.on("DELETE /api-keys/k1", () => fakeApi.on("GET /api-keys", buildPage()));
   await renderScreen(<ApiKeysScreen />);
-  fireEvent.press(await screen.findByRole("button", { name: "Revoke Production" }));
+  await pressButton("Revoke Production");
 
-  fireEvent.press(screen.getByRole("button", { name: "Revoke" }));
+  await pressButton("Revoke");
 
   await screen.findByText("Key revoked");
   expect(screen.getByText("No API keys yet")).toBeOnTheScreen();

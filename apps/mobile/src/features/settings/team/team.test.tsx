@@ -1,5 +1,14 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { apiError, buildSession, fakeApi, getPathname, renderScreen } from "@/testing";
+import {
+  apiError,
+  buildPage,
+  buildSession,
+  fakeApi,
+  getButton,
+  getPathname,
+  pressButton,
+  renderScreen,
+} from "@/testing";
 import { InviteScreen } from "./InviteScreen";
 import { TeamScreen } from "./TeamScreen";
 
@@ -7,12 +16,9 @@ const SELF = buildSession().member;
 const ANALYST = buildSession({ id: "m2", email: "dev@example.com", role: "analyst" }).member;
 const INVITATION = { id: "i1", email: "new@example.com", role: "admin", expiresAt: "2099-01-01" };
 
-const pressButton = (name: string | RegExp) =>
-  fireEvent.press(screen.getByRole("button", { name }));
-
 async function renderTeam(options?: Parameters<typeof renderScreen>[1]) {
-  fakeApi.on("GET /members", { items: [SELF, ANALYST], nextCursor: null });
-  fakeApi.on("GET /invitations", { items: [INVITATION], nextCursor: null });
+  fakeApi.on("GET /members", buildPage(SELF, ANALYST));
+  fakeApi.on("GET /invitations", buildPage(INVITATION));
   await renderScreen(<TeamScreen />, options);
   await screen.findByText(INVITATION.email);
 }
@@ -25,10 +31,10 @@ test.each([
 ])("%s: %s runs once confirmed", async (row, action, confirmLabel, route, toast) => {
   fakeApi.on(route, null);
   await renderTeam();
-  pressButton(row);
-  pressButton(action);
+  await pressButton(row);
+  await pressButton(action);
 
-  pressButton(confirmLabel);
+  await pressButton(confirmLabel);
 
   await screen.findByText(toast);
   expect(fakeApi.getRequests(route)).toHaveLength(1);
@@ -37,10 +43,10 @@ test.each([
 test("the last admin is told why their role cannot change", async () => {
   fakeApi.on(`PATCH /members/${SELF.id}`, apiError(409, "last_admin"));
   await renderTeam();
-  pressButton(/meera@/);
-  pressButton("Make analyst");
+  await pressButton(/meera@/);
+  await pressButton("Make analyst");
 
-  pressButton("Make analyst");
+  await pressButton("Make analyst");
 
   expect(await screen.findByText(/A brand needs at least one admin/)).toBeOnTheScreen();
 });
@@ -54,9 +60,9 @@ test("an analyst sees the team without controls", async () => {
 test("member actions are disabled offline", async () => {
   await renderTeam({ isOffline: true });
 
-  pressButton(/dev@/);
+  await pressButton(/dev@/);
 
-  expect(screen.getByRole("button", { name: "Remove from team" })).toBeDisabled();
+  expect(getButton("Remove from team")).toBeDisabled();
 });
 
 test("an invitation carries the chosen role", async () => {
@@ -65,7 +71,7 @@ test("an invitation carries the chosen role", async () => {
   fireEvent.changeText(screen.getByLabelText("Their work email"), "new@example.com ");
   fireEvent.press(screen.getByRole("tab", { name: "Admin" }));
 
-  pressButton("Send invitation");
+  await pressButton("Send invitation");
 
   await waitFor(() => expect(getPathname()).toBe("/"));
   expect(fakeApi.getRequests("POST /invitations")[0]?.body).toEqual({
@@ -82,7 +88,7 @@ test.each([
   await renderScreen(<InviteScreen />);
   fireEvent.changeText(screen.getByLabelText("Their work email"), ANALYST.email);
 
-  pressButton("Send invitation");
+  await pressButton("Send invitation");
 
   await screen.findByText(message);
   expect(screen.getByDisplayValue(ANALYST.email)).toBeOnTheScreen();
