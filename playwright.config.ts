@@ -28,6 +28,7 @@ export default defineConfig({
   },
   projects: [
     { name: "e2e", testMatch: "*.spec.ts" },
+    { name: "benchmark", testMatch: "*.benchmark.ts", timeout: 300_000 },
     { name: "screens-390", testMatch: "*.screens.ts" },
     {
       name: "screens-320",
