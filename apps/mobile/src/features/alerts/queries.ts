@@ -1,5 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
-import { invalidateAffectedQueries, queryClient, showErrorToast, useCursorList } from "@/api";
+import {
+  invalidateAffectedQueries,
+  invalidateTags,
+  queryClient,
+  showErrorToast,
+  useCursorList,
+} from "@/api";
 import type { ListAlertsData } from "@/api/generated";
 import {
   getAlertQueryKey,
@@ -33,18 +39,23 @@ export function useTriageAlert() {
 }
 
 export function useSetAlertRead() {
-  return useMutation({ ...updateAlertMutation(), onSuccess: invalidateAlertQueries });
+  return useMutation({ ...updateAlertMutation(), onSuccess: invalidateReadState });
 }
 
 export function useMarkAllRead() {
   return useMutation({
     ...markAllAlertsReadMutation(),
     onSuccess: async () => {
-      await invalidateAlertQueries();
+      await invalidateReadState();
       showToast({ message: "All alerts marked as read" });
     },
     onError: showErrorToast,
   });
+}
+
+// Hotspots, the map and the charts are slow to compute, and reading an alert changes none of them.
+function invalidateReadState() {
+  return invalidateTags("alerts", "dashboard");
 }
 
 export function invalidateAlertQueries() {

@@ -48,7 +48,7 @@ def get_hotspot(
     )
 
 
-@router.get("/hotspots/{hotspot_id}/alerts")
+@router.get("/hotspots/{hotspot_id}/alerts", tags=["alerts"])
 def list_hotspot_alerts(
     hotspot_id: UUID,
     member: CurrentMember,

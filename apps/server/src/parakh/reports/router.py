@@ -34,7 +34,7 @@ def get_report(criteria: CriteriaQuery, session: DatabaseSession) -> ReportSumma
     return service.summarize_report(session, criteria)
 
 
-@router.get("/reports/records")
+@router.get("/reports/records", tags=["alerts"])
 def list_report_records(
     criteria: CriteriaQuery,
     member: CurrentMember,

@@ -1,5 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, type Ref, useMemo, useRef } from "react";
+import { type ReactElement, type ReactNode, type Ref, useCallback, useMemo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import type { SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { type CursorList, PagedList, useIsOffline, usePullToRefresh } from "@/api";
@@ -34,10 +34,10 @@ export function AlertFeed({ ref, list, empty, header, onRefresh = list.refetch }
   const openRow = useRef<SwipeableMethods>(null);
   const rows = useMemo(() => list.items && groupAlertsByDay(list.items), [list.items]);
 
-  function replaceOpenRow(row: SwipeableMethods | null) {
+  const replaceOpenRow = useCallback((row: SwipeableMethods | null) => {
     if (openRow.current !== row) openRow.current?.close();
     openRow.current = row;
-  }
+  }, []);
 
   function renderRow({ item: row }: { item: FeedRow }) {
     if (row.type === "day") {

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { memo, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Swipeable, {
   type SwipeableMethods,
@@ -22,7 +22,11 @@ type Props = {
 };
 
 /** Swiping left offers the next statuses, and swiping right toggles read. */
-export function SwipeableAlertRow({ alert, timeLabel, onOpen }: Props) {
+export const SwipeableAlertRow = memo(function SwipeableAlertRow({
+  alert,
+  timeLabel,
+  onOpen,
+}: Props) {
   const swipeable = useRef<SwipeableMethods>(null);
   const [swipedAlertId, setSwipedAlertId] = useState<string | null>(null);
   const { statusActions, readAction } = useRowActions(alert);
@@ -81,7 +85,7 @@ export function SwipeableAlertRow({ alert, timeLabel, onOpen }: Props) {
       />
     </Swipeable>
   );
-}
+});
 
 function useRowActions(alert: AlertResponse) {
   const triageAlert = useTriageAlert();
