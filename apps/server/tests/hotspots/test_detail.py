@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import func, select
 
 from parakh.alerts.models import AlertStatus, CounterfeitReport
-from parakh.hotspots.lookup import INITIAL_MARGIN_KM
+from parakh.hotspots.lookup import BAND_MARGIN_KM
 from tests.factories.alerts import load_alerts
 from tests.factories.files import build_sale, create_product_file
 from tests.factories.hotspots import (
@@ -95,7 +95,7 @@ def test_hotspot_extends_beyond_the_band_that_is_loaded_first(
     session, brand, admin_client, direction
 ):
     # Within the first two bands, all the reports are from one person.
-    offsets_km = range(0, 5 * INITIAL_MARGIN_KM * direction, 4 * direction)
+    offsets_km = range(0, 5 * BAND_MARGIN_KM * direction, 4 * direction)
     chain = [build_report_values(north_km=km, consumer_external_id="app-1") for km in offsets_km]
     load_alerts(session, brand, chain)
     report = create_report(session, brand, consumer_external_id="app-1")

@@ -1,4 +1,4 @@
-"""Finds one hotspot without clustering the whole country."""
+"""Finds one hotspot, usually without clustering the whole country."""
 
 from uuid import UUID
 
@@ -14,7 +14,7 @@ from parakh.hotspots.detection import Hotspot
 from parakh.hotspots.geometry import LatitudeBand, Points, find_nearest, to_points
 from parakh.hotspots.period import PeriodHotspots
 
-INITIAL_MARGIN_KM = 150
+BAND_MARGIN_KM = 150
 """Covers a metropolitan region, so that most hotspots take one load."""
 
 # A hotspot competes for an earlier report with every hotspot that is one link from that report.
@@ -31,30 +31,36 @@ def find_hotspot(
     """
     report = get_brand_record(session, CounterfeitReport, brand_id=brand_id, record_id=hotspot_id)
     point = to_points(report.lat, report.lng)
-    band = LatitudeBand(report.lat, INITIAL_MARGIN_KM)
-    while True:
-        found = PeriodHotspots(session, brand_id=brand_id, period=period, band=band)
-        hotspot = found.detection.find_hotspot(point)
-        points = np.vstack([point, found.points[hotspot.indexes]]) if hotspot else point
-        if not _is_near_truncated_component(points, found, band):
-            break
-        band = LatitudeBand(band.lat, 4 * band.margin_km)
+    band = LatitudeBand(report.lat, BAND_MARGIN_KM)
+    period_hotspots = PeriodHotspots(session, brand_id=brand_id, period=period, band=band)
+    hotspot = period_hotspots.detection.find_hotspot(point)
+    points = np.vstack([point, period_hotspots.points[hotspot.indexes]]) if hotspot else point
+    if _is_near_truncated_component(points, period_hotspots, band):
+        # A band wide enough for a chain of towns would hold much of the country anyway.
+        period_hotspots = PeriodHotspots(session, brand_id=brand_id, period=period)
+        hotspot = period_hotspots.detection.find_hotspot(point)
 
     if hotspot is None:
         raise NotFoundError("Hotspot", hotspot_id)
-    return found, hotspot
+    return period_hotspots, hotspot
 
 
 def list_report_ids(
     session: Session, *, brand_id: UUID, hotspot_id: UUID, period: DateRange
 ) -> list[UUID]:
-    found, hotspot = find_hotspot(session, brand_id=brand_id, hotspot_id=hotspot_id, period=period)
-    return found.get_report_ids(hotspot)
+    period_hotspots, hotspot = find_hotspot(
+        session, brand_id=brand_id, hotspot_id=hotspot_id, period=period
+    )
+    return period_hotspots.get_report_ids(hotspot)
 
 
-def _is_near_truncated_component(points: Points, found: PeriodHotspots, band: LatitudeBand) -> bool:
+def _is_near_truncated_component(
+    points: Points, period_hotspots: PeriodHotspots, band: LatitudeBand
+) -> bool:
     """Tell whether reports outside `band` could change the result at `points`."""
-    is_at_edge = band.get_edge_distances(found.reports.latitudes) <= _INFLUENCE_DISTANCE_KM
-    truncated = found.detection.expand_to_components(np.flatnonzero(is_at_edge))
+    is_at_edge = (
+        band.get_edge_distances(period_hotspots.reports.latitudes) <= _INFLUENCE_DISTANCE_KM
+    )
+    truncated = period_hotspots.detection.expand_to_components(np.flatnonzero(is_at_edge))
     nearest = find_nearest(points, targets=truncated, max_distance_km=_INFLUENCE_DISTANCE_KM)
     return bool((nearest >= 0).any())
