@@ -16,7 +16,7 @@ _SUPERSAMPLING = 3
 # The coordinates below are on a square of this side.
 _CANVAS_SIZE = 300
 # The share of the picture's height that the square takes.
-_CANVAS_SCALE = 0.8
+_CANVAS_SCALE = 0.74
 
 
 @dataclass(frozen=True)

@@ -1,6 +1,7 @@
 import {
   changePeriodKind,
   formatPeriod,
+  formatRelativePeriod,
   getPeriodContaining,
   hasNextPeriod,
   shiftPeriod,
@@ -79,4 +80,12 @@ test("a range of 367 days is refused with its length", () => {
 
 test("a range that ends before it starts is refused", () => {
   expect(validateRange({ from: "2026-01-02", to: "2026-01-01" })).toMatch(/on or before/);
+});
+
+test.each([
+  ["2026-12-12", "2027-01-10", "Last 30 days"],
+  ["2027-01-10", "2027-01-10", "Today"],
+  ["2026-12-12", "2027-01-09", "12 Dec 2026 – 9 Jan 2027"],
+])("formatRelativePeriod names %s to %s as %s", (from, to, expected) => {
+  expect(formatRelativePeriod({ kind: "custom", from, to }, "2027-01-10")).toBe(expected);
 });

@@ -99,6 +99,12 @@ export function formatPeriod(period: Period): string {
   return joinFacts(formatShortPeriod(period), formatFinancialYear(period.from));
 }
 
+/** Like `formatPeriod`, but "Last 30 days" for a custom range that ends `today`. */
+export function formatRelativePeriod(period: Period, today = getIndiaToday()): string {
+  if (period.kind !== "custom" || period.to !== today) return formatPeriod(period);
+  return period.from === today ? "Today" : `Last ${countRangeDays(period)} days`;
+}
+
 /** Returns the message that a user sees for an invalid range, or null for a valid one. */
 export function validateRange(range: DateRange): string | null {
   const dayCount = countRangeDays(range);

@@ -3,7 +3,13 @@ import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { QueryBanner } from "@/api";
 import { Chip, RoundButton, Screen, ScreenHeader } from "@/components";
-import { formatPeriod, getCurrentPeriod, type Period, parseRange, toPeriod } from "@/lib/periods";
+import {
+  formatRelativePeriod,
+  getCurrentPeriod,
+  type Period,
+  parseRange,
+  toPeriod,
+} from "@/lib/periods";
 import { colors, sizes } from "@/theme";
 import { MapFilterSheet } from "./MapFilterSheet";
 import { ZonePanel } from "./panel/ZonePanel";
@@ -63,7 +69,7 @@ export function ZoneMapScreen() {
             bottomInset={panelSize.height}
           >
             <Chip
-              label={formatPeriod(period)}
+              label={formatRelativePeriod(period)}
               trailingIcon="chevron-down"
               onPress={() => setIsSheetVisible(true)}
             />

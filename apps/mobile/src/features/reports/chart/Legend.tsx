@@ -19,6 +19,7 @@ import type { ChartData, LegendEntry } from "./chartData";
 const GROUPED_PAGE_SIZE = 50;
 const SHARE_WIDTH = 44;
 const COUNT_WIDTH = 26;
+const CHEVRON_SIZE = 16;
 
 type Props = {
   data: ChartData;
@@ -39,7 +40,7 @@ export function Legend({ data, totalText, onOpenSlice }: Props) {
     <View>
       <RowGroup>
         {entries.map(renderRow)}
-        {totalText && <KeyValueRow label="Total" value={totalText} isMono />}
+        {totalText && <TotalRow totalText={totalText} />}
       </RowGroup>
       {groupedEntries.length > 0 && (
         <>
@@ -57,6 +58,17 @@ export function Legend({ data, totalText, onOpenSlice }: Props) {
           />
         </View>
       )}
+    </View>
+  );
+}
+
+/** Inset so that the total stands under the amounts. */
+function TotalRow({ totalText }: { totalText: string }) {
+  const { fontScale } = useWindowDimensions();
+  const paddingEnd = spacing.xs + SHARE_WIDTH * fontScale + spacing.sm + CHEVRON_SIZE;
+  return (
+    <View style={{ paddingEnd }}>
+      <KeyValueRow label="Total" value={totalText} isMono />
     </View>
   );
 }
@@ -91,7 +103,7 @@ function LegendRow({ entry, onPress }: { entry: LegendEntry; onPress: () => void
           </Text>
         </View>
       </View>
-      <Icon name="chevron-forward" size={16} tone="muted" />
+      <Icon name="chevron-forward" size={CHEVRON_SIZE} tone="muted" />
     </SpringPressable>
   );
 }
