@@ -1,3 +1,4 @@
+import json
 from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime, timedelta
 
@@ -152,10 +153,15 @@ def test_invalid_field_is_refused_by_name(consumer_client, session, field, value
     assert count_rows(session, CounterfeitReport) == 0
 
 
-def test_body_over_16_mib_is_refused(consumer_client):
-    body = build_report_body(photoBase64="A" * 16 * 1024 * 1024)
+@pytest.mark.parametrize(("excess_bytes", "expected_status"), [(0, 201), (1, 413)])
+def test_body_is_limited_to_16_mib(consumer_client, excess_bytes, expected_status):
+    body = json.dumps(build_report_body()).ljust(16 * 1024 * 1024 + excess_bytes)
 
-    assert consumer_client.post(PATH, json=body).status_code == 413
+    response = consumer_client.post(
+        PATH, content=body, headers={"Content-Type": "application/json"}
+    )
+
+    assert response.status_code == expected_status
 
 
 def test_revoked_key_is_refused(admin_client, create_client):

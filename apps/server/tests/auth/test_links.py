@@ -110,6 +110,7 @@ def test_sixth_link_for_an_address_is_refused(client):
 
 
 def test_hundred_and_first_link_for_a_client_is_refused(client):
-    statuses = [request_link(client, f"u{index}@example.com").status_code for index in range(101)]
+    responses = [request_link(client, f"u{index}@example.com") for index in range(101)]
 
-    assert statuses == [202] * 100 + [429]
+    assert [response.status_code for response in responses] == [202] * 100 + [429]
+    assert responses[-1].json()["code"] == "too_many_client_links"

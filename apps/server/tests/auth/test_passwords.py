@@ -92,10 +92,12 @@ def test_successful_logins_are_not_limited(client, user):
 
 
 def test_hundred_failures_block_the_client(client, user):
-    for index in range(100):
-        log_in(client, email=f"u{index}@example.com")
+    statuses = {log_in(client, email=f"u{index}@example.com").status_code for index in range(100)}
 
-    assert log_in(client).status_code == 429
+    response = log_in(client)
+
+    assert statuses == {401}
+    assert (response.status_code, response.json()["code"]) == (429, "too_many_client_logins")
 
 
 def test_logins_stay_limited_while_redis_is_down(client, stopped_redis):

@@ -1,5 +1,7 @@
 import pytest
 
+JSON_HEADERS = {"Content-Type": "application/json"}
+
 
 def test_health_answers_when_the_database_does(client):
     assert client.get("/health").json() == {"status": "ok"}
@@ -26,14 +28,17 @@ def test_validation_error_does_not_repeat_the_password(client):
 
 @pytest.mark.parametrize("body", ["{", r'{"name": "a\u0000"}', r'{"name": "\ud800"}'])
 def test_body_that_cannot_be_stored_gets_422(admin_client, body):
-    headers = {"Content-Type": "application/json"}
-
-    assert admin_client.post("/api-keys", content=body, headers=headers).status_code == 422
+    assert admin_client.post("/api-keys", content=body, headers=JSON_HEADERS).status_code == 422
 
 
 def test_nul_in_a_query_gets_422(admin_client):
     assert admin_client.get("/consumers?search=%00").status_code == 422
 
 
-def test_body_over_one_mebibyte_gets_413(admin_client):
-    assert admin_client.post("/api-keys", json={"name": "x" * 1024 * 1024}).status_code == 413
+@pytest.mark.parametrize(("excess_bytes", "expected_status"), [(0, 201), (1, 413)])
+def test_body_is_limited_to_one_mebibyte(admin_client, excess_bytes, expected_status):
+    body = '{"name": "Consumer app"}'.ljust(1024 * 1024 + excess_bytes)
+
+    response = admin_client.post("/api-keys", content=body, headers=JSON_HEADERS)
+
+    assert response.status_code == expected_status

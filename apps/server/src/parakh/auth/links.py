@@ -20,7 +20,7 @@ from parakh.core.rate_limits import RateLimit
 LINK_LIFETIME_MINUTES = 15
 LANDING_PAGE_PATH = "/auth/magic/open"
 LINKS_PER_EMAIL = RateLimit("too_many_links", RateLimitItemPerMinute(5, 15))
-LINKS_PER_CLIENT = RateLimit("too_many_links", RateLimitItemPerMinute(100, 15))
+LINKS_PER_CLIENT = RateLimit("too_many_client_links", RateLimitItemPerMinute(100, 15))
 
 
 def create_link(session: Session, *, email: str, client_ip: str) -> SignInLink:

@@ -15,7 +15,7 @@ from parakh.core.rate_limits import RateLimit
 
 RECOVERY_WINDOW = timedelta(minutes=15)
 FAILURES_PER_EMAIL = RateLimit("too_many_logins", RateLimitItemPerMinute(10, 15))
-FAILURES_PER_CLIENT = RateLimit("too_many_logins", RateLimitItemPerMinute(100, 15))
+FAILURES_PER_CLIENT = RateLimit("too_many_client_logins", RateLimitItemPerMinute(100, 15))
 
 # Plain bcrypt refuses more than 72 bytes, which is 24 Devanagari characters.
 password_context = CryptContext(schemes=["bcrypt_sha256"])
