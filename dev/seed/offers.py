@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 from parakh.core.clock import get_india_midnight, get_india_today
 from parakh.offers import images, service
 from parakh.offers.models import OfferStatus
-from parakh.offers.schemas import OfferInput
+from parakh.offers.schemas import NewOfferInput
 from parakh.zones.models import Zone
 from seed.catalog import PRODUCTS_BY_SKU
 from seed.demo import Demo
@@ -105,14 +105,14 @@ def seed_offers(session: Session, demo: Demo) -> None:
             service.withdraw_offer(session, brand_id=brand_id, offer_id=offer.id)
 
 
-def _create_content(session: Session, demo: Demo, demo_offer: DemoOffer) -> OfferInput:
+def _create_content(session: Session, demo: Demo, demo_offer: DemoOffer) -> NewOfferInput:
     image_id = None
     if demo_offer.pictured_sku:
         photo = draw_product_photo(PRODUCTS_BY_SKU[demo_offer.pictured_sku], size=_IMAGE_SIZE)
         image_id = images.create_image(session, brand_id=demo.brand.id, content=photo).id
     midnight = get_india_midnight(get_india_today())
     first_day, last_day = demo_offer.days
-    return OfferInput(
+    return NewOfferInput(
         title=demo_offer.title,
         description=demo_offer.description,
         discount_text=demo_offer.discount_text,

@@ -4,13 +4,14 @@ from urllib.parse import quote
 import pytest
 
 from tests.consumers.pages import list_all_consumers, list_names
+from tests.factories.alerts import build_report_body
 from tests.factories.consumers import create_consumer
 
 PATH = "/consumer-api/consumers"
 
 
 @pytest.fixture
-def sync(consumer_client, admin_client):
+def sync_consumer(consumer_client, admin_client):
     """Return a function that sends a PUT and returns the record as a member sees it."""
 
     def put_consumer(external_id="app-1", **fields):
@@ -22,8 +23,7 @@ def sync(consumer_client, admin_client):
 
 
 def post_report(client, external_id="report-1", consumer_external_id="app-1"):
-    body = {"externalId": external_id, "consumerExternalId": consumer_external_id}
-    body |= {"lat": 12.97, "lng": 77.59, "description": "The seal is missing."}
+    body = build_report_body(externalId=external_id, consumerExternalId=consumer_external_id)
     return client.post("/consumer-api/reports", json=body).raise_for_status().json()["id"]
 
 
@@ -31,8 +31,8 @@ def get_reporter_id(client, report_id):
     return client.get(f"/alerts/{report_id}").json()["consumerId"]
 
 
-def test_first_put_creates_consumer(sync):
-    body = sync(name="Asha", phone="098765 43210", state="TN", consent=True)
+def test_first_put_creates_consumer(sync_consumer):
+    body = sync_consumer(name="Asha", phone="098765 43210", state="TN", consent=True)
 
     assert (body["phone"], body["zone"]) == ("+919876543210", "South")
     assert (body["source"], body["consentSource"]) == ("consumerApp", "consumerApp")
@@ -44,20 +44,20 @@ def test_creation_requires_name(consumer_client):
     assert (response.status_code, list(response.json()["fieldErrors"])) == (422, ["name"])
 
 
-def test_omitted_fields_keep_their_values(sync):
-    created = sync(name="Asha", email="asha@example.com", state="Goa", consent=True)
+def test_omitted_fields_keep_their_values(sync_consumer):
+    created = sync_consumer(name="Asha", email="asha@example.com", state="Goa", consent=True)
 
-    assert sync(city="Panaji") == created | {"city": "Panaji"}
-
-
-def test_null_clears_field(sync):
-    sync(name="Asha", email="asha@example.com")
-
-    assert sync(email=None)["email"] is None
+    assert sync_consumer(city="Panaji") == created | {"city": "Panaji"}
 
 
-def test_external_id_may_contain_reserved_characters(sync):
-    assert sync("auth0|a/b+c=", name="Asha")["externalId"] == "auth0|a/b+c="
+def test_null_clears_field(sync_consumer):
+    sync_consumer(name="Asha", email="asha@example.com")
+
+    assert sync_consumer(email=None)["email"] is None
+
+
+def test_external_id_may_contain_reserved_characters(sync_consumer):
+    assert sync_consumer("auth0|a/b+c=", name="Asha")["externalId"] == "auth0|a/b+c="
 
 
 @pytest.mark.parametrize("external_id", ["", "%20", "a" * 201, "a%00b"])
@@ -66,80 +66,80 @@ def test_invalid_external_id_is_refused(consumer_client, external_id):
 
 
 @pytest.mark.parametrize("contact", [{"email": "ROHIT@example.com"}, {"phone": "98765 43210"}])
-def test_matching_contact_adopts_record_without_external_id(session, brand, sync, contact):
+def test_matching_contact_adopts_record_without_external_id(session, brand, sync_consumer, contact):
     existing = create_consumer(session, brand, email="rohit@example.com", phone="+919876543210")
 
-    body = sync(name="Rohit S", **contact)
+    body = sync_consumer(name="Rohit S", **contact)
 
     assert (body["id"], body["externalId"]) == (str(existing.id), "app-1")
 
 
-def test_email_match_is_preferred_to_phone_match(session, brand, sync):
+def test_email_match_is_preferred_to_phone_match(session, brand, sync_consumer):
     create_consumer(session, brand, phone="+919876543210")
     expected = create_consumer(session, brand, email="rohit@example.com")
 
-    body = sync(name="Rohit", email="rohit@example.com", phone="9876543210")
+    body = sync_consumer(name="Rohit", email="rohit@example.com", phone="9876543210")
 
     assert body["id"] == str(expected.id)
 
 
-def test_family_members_who_share_phone_stay_separate(sync, admin_client):
-    sync("app-1", name="Rohit", phone="9876543210")
-    sync("app-2", name="Neha", phone="9876543210")
+def test_family_members_who_share_phone_stay_separate(sync_consumer, admin_client):
+    sync_consumer("app-1", name="Rohit", phone="9876543210")
+    sync_consumer("app-2", name="Neha", phone="9876543210")
 
     assert list_names(admin_client) == ["Neha", "Rohit"]
 
 
 def test_record_of_another_brand_is_untouched(
-    session, other_brand, other_admin_client, sync, consumer_client
+    session, other_brand, other_admin_client, sync_consumer, consumer_client
 ):
     create_consumer(session, other_brand, name="Claimed", external_id="app-1")
     create_consumer(session, other_brand, name="Unclaimed", email="asha@example.com")
 
-    sync(name="Asha", email="asha@example.com")
+    sync_consumer(name="Asha", email="asha@example.com")
     consumer_client.delete(f"{PATH}/app-1")
 
     assert list_names(other_admin_client) == ["Claimed", "Unclaimed"]
 
 
-def test_concurrent_puts_create_one_record(sync, admin_client):
+def test_concurrent_puts_create_one_record(sync_consumer, admin_client):
     with ThreadPoolExecutor(8) as executor:
-        ids = set(executor.map(lambda _: sync(name="Asha")["id"], range(8)))
+        ids = set(executor.map(lambda _: sync_consumer(name="Asha")["id"], range(8)))
 
     assert [item["id"] for item in list_all_consumers(admin_client)] == list(ids)
 
 
 @pytest.mark.parametrize("values", [[True], [False, True]])
-def test_sync_never_reverses_withdrawal_by_admin(sync, admin_client, values):
-    consumer = sync(name="Asha", consent=True)
+def test_sync_never_reverses_withdrawal_by_admin(sync_consumer, admin_client, values):
+    consumer = sync_consumer(name="Asha", consent=True)
     admin_client.patch(f"/consumers/{consumer['id']}", json={"consent": False})
 
-    results = [sync(consent=value) for value in values]
+    results = [sync_consumer(consent=value) for value in values]
 
     assert (results[-1]["consent"], results[-1]["consentSource"]) == (False, "manual")
 
 
-def test_sync_restores_consent_that_consumer_withdrew(sync):
-    sync(name="Asha", consent=True)
-    sync(consent=False)
+def test_sync_restores_consent_that_consumer_withdrew(sync_consumer):
+    sync_consumer(name="Asha", consent=True)
+    sync_consumer(consent=False)
 
-    assert sync(consent=True)["consent"] is True
+    assert sync_consumer(consent=True)["consent"] is True
 
 
-def test_sync_grants_consent_that_admin_never_recorded(sync, admin_client):
+def test_sync_grants_consent_that_admin_never_recorded(sync_consumer, admin_client):
     admin_client.post("/consumers", json={"name": "Asha", "phone": "9876543210", "consent": False})
 
-    assert sync(phone="9876543210", consent=True)["consent"] is True
+    assert sync_consumer(phone="9876543210", consent=True)["consent"] is True
 
 
-def test_sync_withdraws_consent_that_admin_recorded(sync, admin_client):
+def test_sync_withdraws_consent_that_admin_recorded(sync_consumer, admin_client):
     admin_client.post("/consumers", json={"name": "Asha", "phone": "9876543210", "consent": True})
 
-    assert sync(phone="9876543210", consent=False)["consent"] is False
+    assert sync_consumer(phone="9876543210", consent=False)["consent"] is False
 
 
-def test_delete_erases_record_and_is_idempotent(sync, consumer_client, admin_client):
-    sync(name="Asha")
+def test_delete_erases_record_and_is_idempotent(sync_consumer, consumer_client, admin_client):
+    sync_consumer(name="Asha")
 
     status_codes = [consumer_client.delete(f"{PATH}/app-1").status_code for _ in range(2)]
 
@@ -147,38 +147,46 @@ def test_delete_erases_record_and_is_idempotent(sync, consumer_client, admin_cli
     assert list_names(admin_client) == []
 
 
-def test_earlier_report_is_linked_when_consumer_arrives(sync, consumer_client, admin_client):
+def test_earlier_report_is_linked_when_consumer_arrives(
+    sync_consumer, consumer_client, admin_client
+):
     report_id = post_report(consumer_client)
 
-    consumer = sync(name="Asha")
+    consumer = sync_consumer(name="Asha")
 
     assert get_reporter_id(admin_client, report_id) == consumer["id"]
 
 
-def test_report_and_consumer_that_arrive_together_are_linked(sync, consumer_client, admin_client):
+def test_report_and_consumer_that_arrive_together_are_linked(
+    sync_consumer, consumer_client, admin_client
+):
     with ThreadPoolExecutor(2) as executor:
         for external_id in map(str, range(20)):
             report = executor.submit(post_report, consumer_client, external_id, external_id)
-            consumer = executor.submit(sync, external_id, name="Asha")
+            consumer = executor.submit(sync_consumer, external_id, name="Asha")
             consumer_id = consumer.result()["id"]
 
             assert get_reporter_id(admin_client, report.result()) == consumer_id
 
 
-def test_deletion_by_admin_unlinks_reports_permanently(sync, consumer_client, admin_client):
-    consumer = sync(name="Asha")
+def test_deletion_by_admin_unlinks_reports_permanently(
+    sync_consumer, consumer_client, admin_client
+):
+    consumer = sync_consumer(name="Asha")
     report_id = post_report(consumer_client)
 
     admin_client.delete(f"/consumers/{consumer['id']}")
-    sync(name="Asha")
+    sync_consumer(name="Asha")
 
     assert get_reporter_id(admin_client, report_id) is None
 
 
-def test_deletion_of_unsynced_id_makes_reports_anonymous(sync, consumer_client, admin_client):
+def test_deletion_of_unsynced_id_makes_reports_anonymous(
+    sync_consumer, consumer_client, admin_client
+):
     report_id = post_report(consumer_client)
 
     consumer_client.delete(f"{PATH}/app-1")
-    sync(name="Asha")
+    sync_consumer(name="Asha")
 
     assert get_reporter_id(admin_client, report_id) is None

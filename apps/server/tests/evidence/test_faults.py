@@ -1,14 +1,11 @@
 """Builds under lost jobs, errors and killed workers."""
 
-from contextlib import contextmanager
 from unittest.mock import patch
 
 import pytest
-from sqlalchemy import text
 
 from harness.jobs import run_queued_jobs
 from harness.processes import wait_until
-from parakh.core.database import get_engine
 from parakh.core.exports import MAX_ATTEMPT_COUNT, ExportStatus
 from parakh.core.redis import get_redis
 from parakh.core.storage import write_object
@@ -17,6 +14,7 @@ from parakh.evidence.models import EvidenceExport
 from tests.evidence.packs import list_stored_packs, request_pack
 from tests.factories.alerts import create_alert
 from tests.factories.evidence import create_evidence_export
+from tests.locks import lock_table
 
 
 @pytest.fixture
@@ -28,21 +26,14 @@ def get_status(client, export_id):
     return client.get(f"/evidence-exports/{export_id}").json()["status"]
 
 
-@contextmanager
 def pause_builds():
-    """Block builds as they read their reports. Yields a function that tells if one is blocked."""
-    with get_engine().begin() as connection:
-        connection.execute(text("LOCK TABLE alert_history_entries"))
-        query = text(
-            "SELECT 1 FROM pg_locks"
-            " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-        )
-        yield lambda: connection.scalar(query)
+    """Block builds as they read their reports."""
+    return lock_table("alert_history_entries", "ACCESS EXCLUSIVE")
 
 
 def test_pack_is_ready_after_its_worker_is_killed(stack, admin_client, export_id):
-    with pause_builds() as is_build_paused, stack.run_worker(has_beat=False, concurrency=1):
-        wait_until(is_build_paused)
+    with pause_builds() as list_paused_builds, stack.run_worker(has_beat=False, concurrency=1):
+        wait_until(list_paused_builds)
 
     with stack.run_worker(concurrency=1):
         wait_until(lambda: get_status(admin_client, export_id) == "ready", timeout=120)
@@ -51,8 +42,8 @@ def test_pack_is_ready_after_its_worker_is_killed(stack, admin_client, export_id
 
 
 def test_running_build_is_not_repeated(stack, session, export_id):
-    with pause_builds() as is_build_paused, stack.run_worker(has_beat=False, concurrency=1):
-        wait_until(is_build_paused)
+    with pause_builds() as list_paused_builds, stack.run_worker(has_beat=False, concurrency=1):
+        wait_until(list_paused_builds)
 
         tasks.build_evidence_export(export_id)
 

@@ -1,12 +1,10 @@
 from datetime import timedelta
-from io import BytesIO
-
-from PIL import Image
 
 from parakh.core.clock import get_current_time
 from parakh.offers.images import create_image
 from parakh.offers.models import Offer, OfferStatus
 from tests.factories.accounts import save_record
+from tests.factories.alerts import build_photo
 
 _DAY = timedelta(days=1)
 
@@ -29,14 +27,8 @@ def create_offer(session, brand, *, status=OfferStatus.DRAFT, **overrides):
 
 
 def create_offer_image(session, brand, **overrides):
-    image = create_image(session, brand_id=brand.id, content=build_image_bytes())
+    image = create_image(session, brand_id=brand.id, content=build_photo())
     for name, value in overrides.items():
         setattr(image, name, value)
     session.commit()
     return image
-
-
-def build_image_bytes(size=(64, 32), image_format="PNG", **save_options):
-    output = BytesIO()
-    Image.new("RGB", size, "green").save(output, image_format, **save_options)
-    return output.getvalue()

@@ -3,8 +3,10 @@ from datetime import date, timedelta
 import pytest
 from sqlalchemy import func, select
 
+from parakh.core.date_range import DateRange
 from parakh.files import catalog
 from parakh.files.categories import get_category_key
+from parakh.files.totals import select_category_sales, select_product_sales
 from parakh.zones.models import Zone
 from tests.factories.files import build_sale, create_product_file
 
@@ -55,7 +57,7 @@ def test_another_brands_files_are_not_consulted(session, brand, other_brand):
 
 
 @pytest.mark.parametrize(
-    ("start_date", "end_date"),
+    ("first_day", "last_day"),
     [
         (date(2026, 2, 1), date(2026, 3, 31)),
         (date(2026, 1, 31), date(2026, 4, 1)),
@@ -65,14 +67,12 @@ def test_another_brands_files_are_not_consulted(session, brand, other_brand):
         (date(2026, 2, 20), date(2026, 3, 5)),
     ],
 )
-@pytest.mark.parametrize(
-    "select_sales", [catalog.select_product_sales, catalog.select_category_sales]
-)
-def test_sales_cover_each_day_of_the_range_once(session, brand, select_sales, start_date, end_date):
+@pytest.mark.parametrize("select_sales", [select_product_sales, select_category_sales])
+def test_sales_cover_each_day_of_the_range_once(session, brand, select_sales, first_day, last_day):
     sales = [build_sale(sale_date=date(2026, 1, 1) + timedelta(days)) for days in range(120)]
     create_product_file(session, brand, sales)
     create_product_file(session, brand, sales, is_included_in_reports=False)
 
-    totals = select_sales(brand_id=brand.id, start_date=start_date, end_date=end_date)
+    totals = select_sales(brand.id, DateRange(first_day, last_day))
 
-    assert session.scalar(select(func.sum(totals.c.units_sold))) == (end_date - start_date).days + 1
+    assert session.scalar(select(func.sum(totals.c.units_sold))) == (last_day - first_day).days + 1

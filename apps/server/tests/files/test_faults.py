@@ -1,14 +1,12 @@
 """Imports under crashes and outages. Most of these tests run real worker processes."""
 
-from contextlib import contextmanager
 from functools import partial
 
 import pytest
-from sqlalchemy import func, select, text, update
+from sqlalchemy import func, select, update
 
 from harness.jobs import run_queued_jobs
 from harness.processes import wait_until
-from parakh.core.database import get_engine
 from parakh.files import tasks
 from parakh.files.imports import MAX_ATTEMPT_COUNT, REQUEUE_DELAY
 from parakh.files.models import Product, ProductFile
@@ -21,6 +19,7 @@ from tests.files.uploading import (
     list_stored_files,
     upload_file,
 )
+from tests.locks import lock_table
 
 ROW_COUNT = 20
 WORKBOOK = build_xlsx(build_rows(range(ROW_COUNT), price=1, units_sold=1))
@@ -31,16 +30,9 @@ def file_id(admin_client):
     return upload_file(admin_client, WORKBOOK).json()["id"]
 
 
-@contextmanager
 def pause_imports():
-    """Hold imports after their products are written. Yields a function that lists them."""
-    with get_engine().begin() as connection:
-        connection.execute(text("LOCK TABLE daily_sales IN SHARE MODE"))
-        query = text(
-            "SELECT pid FROM pg_locks WHERE relation = 'daily_sales'::regclass AND NOT granted"
-            " AND database = (SELECT oid FROM pg_database WHERE datname = current_database())"
-        )
-        yield lambda: connection.scalars(query).all()
+    """Block imports after their products are written."""
+    return lock_table("daily_sales", "SHARE")
 
 
 def expire_requeue_delay(session):

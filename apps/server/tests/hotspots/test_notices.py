@@ -19,11 +19,11 @@ from tests.factories.hotspots import create_hotspot, create_reports
 def scan_brand(session, brand):
     """Return a function that runs one scan and lists all the notices so far."""
 
-    def scan():
+    def run_scan():
         notify_rising_hotspots(str(brand.id))
         return session.scalars(select(Notification).order_by(Notification.created_at)).all()
 
-    return scan
+    return run_scan
 
 
 def test_periodic_task_reaches_the_members(session, brand, admin, analyst, inbox):

@@ -60,17 +60,17 @@ def gateway(monkeypatch):
 def register_phone(sign_in):
     """Return a function that signs a member in on a new phone, and returns its client."""
 
-    def register(member, token="token-1", platform="android"):
+    def register_token(member, token="token-1", platform="android"):
         client = sign_in(member.user)
         body = {"pushToken": token, "pushPlatform": platform}
         client.patch("/members/me", json=body).raise_for_status()
         return client
 
-    return register
+    return register_token
 
 
 @pytest.fixture
-def queue(session, brand):
+def queue_notifications(session, brand):
     """Return a function that commits `count` notifications without running their jobs."""
 
     def commit_notifications(count=1, **overrides):
@@ -89,11 +89,11 @@ def queue(session, brand):
 
 
 @pytest.fixture
-def notify(queue):
+def send_notifications(queue_notifications):
     """Return a function that commits notifications and runs their jobs."""
 
     def deliver_notifications(count=1, **overrides):
-        queue(count, **overrides)
+        queue_notifications(count, **overrides)
         run_queued_jobs()
 
     return deliver_notifications

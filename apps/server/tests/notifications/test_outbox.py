@@ -29,9 +29,9 @@ def test_report_accepted_during_a_total_outage_is_pushed_afterwards(
     ]
 
 
-def test_email_goes_out_as_soon_as_smtp_returns(inbox, admin, notify):
+def test_email_goes_out_as_soon_as_smtp_returns(inbox, admin, send_notifications):
     inbox.stop()
-    notify()
+    send_notifications()
 
     inbox.start()
     run_sweep()
@@ -61,10 +61,10 @@ def test_rolled_back_transaction_notifies_nobody(inbox, brand, admin):
 
 
 def test_concurrent_workers_deliver_each_notification_once(
-    gateway, inbox, brand, admin, analyst, register_phone, queue
+    gateway, inbox, brand, admin, analyst, register_phone, queue_notifications
 ):
     register_phone(admin)
-    queue(5)
+    queue_notifications(5)
 
     with ThreadPoolExecutor(4) as executor:
         list(executor.map(deliver_pending_notifications.run, [str(brand.id)] * 4))
@@ -72,9 +72,9 @@ def test_concurrent_workers_deliver_each_notification_once(
     assert (len(gateway.notifications), len(inbox.messages)) == (5, 1)
 
 
-def test_removed_member_gets_no_waiting_email(inbox, analyst, admin_client, notify):
+def test_removed_member_gets_no_waiting_email(inbox, analyst, admin_client, send_notifications):
     inbox.stop()
-    notify()
+    send_notifications()
     admin_client.delete(f"/members/{analyst.id}").raise_for_status()
 
     inbox.start()

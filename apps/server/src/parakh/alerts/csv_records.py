@@ -2,6 +2,7 @@
 
 from parakh.alerts.models import CounterfeitReport
 from parakh.core.clock import INDIA_TIME_ZONE
+from parakh.zones.models import format_zone
 
 ALERT_CSV_HEADER = (
     "Report ID",
@@ -32,7 +33,7 @@ def format_alert_row(report: CounterfeitReport, *, product_name: str | None) -> 
         report.shop_name,
         report.city,
         report.state,
-        report.zone.label if report.zone else "Outside India",
+        format_zone(report.zone),
         report.lat,
         report.lng,
         report.description,

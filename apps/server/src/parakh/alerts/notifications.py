@@ -6,14 +6,14 @@ from parakh.alerts.models import CounterfeitReport
 from parakh.files import catalog
 from parakh.notifications.models import NotificationKind
 from parakh.notifications.service import queue_notification
+from parakh.zones.models import format_zone
 
 
 def queue_report_notification(session: Session, *, report: CounterfeitReport) -> None:
     product_name = report.product_sku and catalog.find_product_name(
         session, brand_id=report.brand_id, sku=report.product_sku
     )
-    zone_label = report.zone.label if report.zone else "Outside India"
-    facts = [product_name or report.product_sku, report.state, zone_label]
+    facts = [product_name or report.product_sku, report.state, format_zone(report.zone)]
     queue_notification(
         session,
         brand_id=report.brand_id,

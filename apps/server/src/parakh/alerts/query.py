@@ -8,7 +8,7 @@ from fastapi import Depends, Query
 
 from parakh.alerts.filters import AlertFilter, BoundingBox
 from parakh.alerts.models import AlertStatus
-from parakh.core.date_range import DateRange
+from parakh.core.date_range import DateRange, create_ordered_range
 from parakh.core.errors import InvalidInputError
 from parakh.core.schemas import MAX_YEAR, MIN_YEAR, CalendarDate
 from parakh.members.dependencies import CurrentMember
@@ -24,10 +24,9 @@ async def _read_date_range(
 ) -> DateRange | None:
     if first_day is None and last_day is None:
         return None
-    if first_day and last_day and first_day > last_day:
-        message = f"from={first_day} is later than to={last_day}."
-        raise InvalidInputError("date_range_reversed", message, field="to")
-    return DateRange(first_day or date(MIN_YEAR, 1, 1), last_day or date(MAX_YEAR, 12, 31))
+    return create_ordered_range(
+        first_day or date(MIN_YEAR, 1, 1), last_day or date(MAX_YEAR, 12, 31)
+    )
 
 
 async def _read_bounding_box(

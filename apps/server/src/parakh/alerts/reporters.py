@@ -2,11 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from parakh.alerts.models import CounterfeitReport
 from parakh.consumers.models import Consumer
+from parakh.core.locks import acquire_lock
 
 
 def find_reporter_id(session: Session, *, brand_id: UUID, consumer_external_id: str) -> UUID | None:
@@ -49,5 +50,4 @@ def _replace_external_id(
 
 def _lock_reporter(session: Session, brand_id: UUID, consumer_external_id: str) -> None:
     # Otherwise a report and its consumer that arrive together each miss the other's new row.
-    lock_key = func.hashtextextended(f"reporter:{brand_id}:{consumer_external_id}", 0)
-    session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_lock(session, f"reporter:{brand_id}:{consumer_external_id}")

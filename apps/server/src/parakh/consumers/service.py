@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from parakh.consumers.consent import change_consent
@@ -10,6 +10,7 @@ from parakh.consumers.models import Consumer, ConsumerSource
 from parakh.consumers.schemas import ConsumerChanges, ConsumerInput
 from parakh.core.database import get_brand_record
 from parakh.core.errors import ConflictError, InvalidInputError
+from parakh.core.locks import acquire_lock
 from parakh.zones.states import find_state
 
 _CONTACT_COLUMNS = {"email": Consumer.email, "phone": Consumer.phone}
@@ -67,8 +68,7 @@ def delete_synced_consumer(session: Session, *, brand_id: UUID, external_id: str
 
 def _lock_consumers(session: Session, brand_id: UUID) -> None:
     """Serialise the brand's writes, as no constraint can express the duplicate rules."""
-    lock_key = func.hashtextextended(f"consumers:{brand_id}", 0)
-    session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_lock(session, f"consumers:{brand_id}")
 
 
 def _reject_duplicate_contact(

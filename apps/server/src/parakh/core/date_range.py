@@ -50,14 +50,18 @@ def format_date_range(date_range: DateRange) -> str:
     return f"{start} – {format_date(last_day)}"
 
 
+def create_ordered_range(first_day: date, last_day: date) -> DateRange:
+    if first_day > last_day:
+        message = f"from={first_day} is later than to={last_day}."
+        raise InvalidInputError("date_range_reversed", message, field="to")
+    return DateRange(first_day, last_day)
+
+
 def validate_date_range(
     first_day: Annotated[CalendarDate, Query(alias="from")],
     last_day: Annotated[CalendarDate, Query(alias="to")],
 ) -> DateRange:
-    date_range = DateRange(first_day, last_day)
-    if first_day > last_day:
-        message = f"from={first_day} is later than to={last_day}."
-        raise InvalidInputError("date_range_reversed", message, field="to")
+    date_range = create_ordered_range(first_day, last_day)
     if date_range.day_count > MAX_DAY_COUNT:
         message = f"The range spans {date_range.day_count} days; the limit is {MAX_DAY_COUNT}."
         raise InvalidInputError("date_range_too_long", message, field="to")

@@ -14,7 +14,7 @@ from parakh.evidence.exhibits import Exhibit
 from parakh.evidence.models import EvidenceExport
 from parakh.evidence.plot import build_plot
 from parakh.hotspots.schemas import ValueCount
-from parakh.hotspots.tally import count_top_values, normalize_value
+from parakh.hotspots.value_counts import count_top_values, normalize_value
 
 # About 200 dpi at its printed size. With display-size copies, 200 photos take 500 MiB to lay out.
 _PRINTED_PHOTO_SIZE = 480

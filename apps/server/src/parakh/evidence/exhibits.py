@@ -13,6 +13,7 @@ from parakh.consumers.models import Consumer
 from parakh.evidence.models import EvidenceExport
 from parakh.evidence.redaction import Redactor
 from parakh.files import catalog
+from parakh.zones.models import OUTSIDE_INDIA_LABEL
 
 
 @dataclass(frozen=True)
@@ -45,7 +46,7 @@ class Exhibit:
     @property
     def location_name(self) -> str:
         distinct_names = dict.fromkeys(filter(None, [self.report.city, self.report.state]))
-        return ", ".join(distinct_names) or "Outside India"
+        return ", ".join(distinct_names) or OUTSIDE_INDIA_LABEL
 
 
 def load_exhibits(session: Session, *, export: EvidenceExport) -> list[Exhibit]:
@@ -62,7 +63,9 @@ def load_exhibits(session: Session, *, export: EvidenceExport) -> list[Exhibit]:
     product_names = catalog.find_product_names(session, brand_id=export.brand_id, skus=skus)
     redactor = Redactor(report.consumer.name for report in reports if report.consumer)
 
-    def redact(text: str | None, rule: Callable[[str], str] = redactor.redact_prose) -> str | None:
+    def redact_text(
+        text: str | None, rule: Callable[[str], str] = redactor.redact_prose
+    ) -> str | None:
         return rule(text) if text and not export.include_reporter_details else text
 
     return [
@@ -72,11 +75,13 @@ def load_exhibits(session: Session, *, export: EvidenceExport) -> list[Exhibit]:
             product_name=product_names.get(report.product_sku or ""),
             reporter_number=reporter_keys.index(reporter_key) + 1,
             consumer=report.consumer if export.include_reporter_details else None,
-            shop_name=redact(report.shop_name, redactor.redact_label),
-            description=redact(report.description),
-            note=redact(report.note),
+            shop_name=redact_text(report.shop_name, redactor.redact_label),
+            description=redact_text(report.description),
+            note=redact_text(report.note),
             history=[
-                HistoryEntry(entry.created_at, entry.author_email, entry.status, redact(entry.note))
+                HistoryEntry(
+                    entry.created_at, entry.author_email, entry.status, redact_text(entry.note)
+                )
                 for entry in report.history
             ],
             photo_file_name=_get_photo_file_name(export, report, number),

@@ -1,8 +1,6 @@
 """What other features ask of a brand's files. SKUs and batches match in any letter case."""
 
 from collections.abc import Iterable
-from datetime import date, timedelta
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
@@ -10,29 +8,20 @@ from sqlalchemy import (
     ColumnElement,
     ScalarSelect,
     Select,
-    Subquery,
     Text,
     exists,
     func,
     literal,
     select,
-    union_all,
 )
 from sqlalchemy.orm import QueryableAttribute, Session
 
-from parakh.core.date_range import DateRange
 from parakh.files.models import (
-    DailySales,
     FileStatus,
-    MonthlyProductSales,
-    MonthlySales,
     Product,
     ProductFile,
 )
-from parakh.files.summaries import DAILY_TOTALS, PRODUCT_TOTALS, Expression
 from parakh.zones.models import Zone
-
-_ONE_DAY = timedelta(days=1)
 
 
 def select_included_file_ids(brand_id: UUID) -> Select[UUID]:
@@ -119,81 +108,3 @@ def _match_code(
 ) -> ColumnElement[bool]:
     # lower() follows the collation, so both sides need the column's.
     return func.lower(column) == func.lower(func.trim(code).collate("C"))
-
-
-def select_product_sales(*, brand_id: UUID, start_date: date, end_date: date) -> Subquery:
-    """Select partial totals of the range, both ends included, for the caller to group.
-
-    The columns are sku, name, zone, sales_value, units_sold and row_count.
-    """
-    months, day_ranges = _split_into_months(start_date, end_date)
-    summary = MonthlyProductSales
-    return union_all(
-        _select_month_totals(summary, brand_id, months, summary.sku, summary.name, summary.zone),
-        *(_select_row_totals(brand_id, days) for days in day_ranges),
-    ).subquery("product_sales")
-
-
-def select_category_sales(*, brand_id: UUID, start_date: date, end_date: date) -> Subquery:
-    """Like `select_product_sales`, with category_key and category for sku, name and zone."""
-    months, day_ranges = _split_into_months(start_date, end_date)
-    summary = MonthlySales
-    return union_all(
-        _select_month_totals(summary, brand_id, months, summary.category_key, summary.category),
-        *(_select_day_totals(brand_id, days) for days in day_ranges),
-    ).subquery("category_sales")
-
-
-def _split_into_months(start_date: date, end_date: date) -> tuple[DateRange, list[DateRange]]:
-    """Return the range's whole months, which may be none, and the days before and after them."""
-    months_start = ((start_date - _ONE_DAY).replace(day=1) + timedelta(days=31)).replace(day=1)
-    months_end = max(months_start, (end_date + _ONE_DAY).replace(day=1))
-    day_ranges = [
-        DateRange(start_date, min(end_date, months_start - _ONE_DAY)),
-        DateRange(months_end, end_date),
-    ]
-    months = DateRange(months_start, months_end - _ONE_DAY)
-    return months, [days for days in day_ranges if days.day_count > 0]
-
-
-def _select_month_totals(
-    summary: type[MonthlySales | MonthlyProductSales],
-    brand_id: UUID,
-    months: DateRange,
-    *keys: Expression,
-) -> Select[*tuple[Any, ...]]:
-    return select(*keys, summary.sales_value, summary.units_sold, summary.row_count).where(
-        summary.file_id.in_(select_included_file_ids(brand_id)),
-        summary.month.between(months.first_day, months.last_day),
-    )
-
-
-def _select_day_totals(brand_id: UUID, days: DateRange) -> Select[*tuple[Any, ...]]:
-    keys = (DailySales.category_key, DailySales.category)
-    return (
-        select(*keys, *DAILY_TOTALS)
-        .where(
-            DailySales.brand_id == brand_id,
-            DailySales.sale_date.between(days.first_day, days.last_day),
-            DailySales.file_id.in_(select_included_file_ids(brand_id)),
-        )
-        .group_by(*keys)
-    )
-
-
-def _select_row_totals(brand_id: UUID, days: DateRange) -> Select[*tuple[Any, ...]]:
-    # Listing the categories lets the query use the index that has the date after the category.
-    category_keys = select(DailySales.category_key).where(
-        DailySales.brand_id == brand_id, DailySales.sale_date.between(days.first_day, days.last_day)
-    )
-    keys = (Product.sku, Product.name, Product.zone)
-    return (
-        select(*keys, *PRODUCT_TOTALS)
-        .where(
-            Product.brand_id == brand_id,
-            Product.category_key.in_(category_keys),
-            Product.sale_date.between(days.first_day, days.last_day),
-            Product.file_id.in_(select_included_file_ids(brand_id)),
-        )
-        .group_by(*keys)
-    )

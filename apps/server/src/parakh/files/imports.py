@@ -6,10 +6,11 @@ from contextlib import contextmanager
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select, text, update
+from sqlalchemy import select, text, update
 from sqlalchemy.orm import Session
 
 from parakh.core.clock import get_current_time
+from parakh.core.locks import try_acquire_lock
 from parakh.core.storage import read_object
 from parakh.files import loading, service
 from parakh.files.importer.errors import SAVE_AS_ADVICE, WorkbookError
@@ -41,8 +42,7 @@ def acquire_import_lock(session: Session, *, file_id: UUID) -> bool:
             "SET LOCAL tcp_keepalives_count = 3"
         )
     )
-    lock_key = func.hashtextextended(f"import:{file_id}", 0)
-    return bool(session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))))
+    return try_acquire_lock(session, f"import:{file_id}")
 
 
 def start_attempt(session: Session, *, file_id: UUID) -> ProductFile | None:

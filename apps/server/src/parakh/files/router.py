@@ -11,6 +11,7 @@ from parakh.core.jobs import enqueue_job
 from parakh.core.pagination import Page, PageQuery
 from parakh.core.schemas import SearchText
 from parakh.core.storage import open_object
+from parakh.core.uploads import MULTIPART_OVERHEAD_BYTES
 from parakh.files import overlaps, service, tasks, workbooks
 from parakh.files.schemas import (
     OverlapDecisionInput,
@@ -22,7 +23,6 @@ from parakh.files.workbooks import XLSX_MEDIA_TYPE
 from parakh.members.dependencies import CurrentAdmin, CurrentMember
 
 XLS_MEDIA_TYPE = "application/vnd.ms-excel"
-MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
 router = APIRouter(prefix="/files", tags=["files"])
 

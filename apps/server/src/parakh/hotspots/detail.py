@@ -23,7 +23,7 @@ from parakh.hotspots.schemas import (
     StatusCount,
 )
 from parakh.hotspots.service import describe_hotspots
-from parakh.hotspots.tally import count_top_values
+from parakh.hotspots.value_counts import count_top_values
 
 TOP_VALUE_COUNT = 5
 MAX_POINT_COUNT = 200
@@ -32,8 +32,10 @@ MAX_POINT_COUNT = 200
 def get_hotspot_detail(
     session: Session, *, brand_id: UUID, hotspot_id: UUID, period: DateRange
 ) -> HotspotDetailResponse:
-    found, hotspot = find_hotspot(session, brand_id=brand_id, hotspot_id=hotspot_id, period=period)
-    [summary] = describe_hotspots(session, found, [hotspot])
+    period_hotspots, hotspot = find_hotspot(
+        session, brand_id=brand_id, hotspot_id=hotspot_id, period=period
+    )
+    [summary] = describe_hotspots(session, period_hotspots, [hotspot])
     # One row of arrays, in chronological order so that equal counts keep their rank.
     columns = (CounterfeitReport.status, CounterfeitReport.batch, CounterfeitReport.shop_name)
     arrays = (
@@ -41,13 +43,13 @@ def get_hotspot_detail(
         for column in columns
     )
     statuses, batches, shop_names = session.execute(
-        select(*arrays).where(match_alert_ids(found.get_report_ids(hotspot)))
+        select(*arrays).where(match_alert_ids(period_hotspots.get_report_ids(hotspot)))
     ).one()
     status_counts = Counter(statuses)
     return HotspotDetailResponse(
         **dict(summary),
-        trend=_get_trend(found, hotspot),
-        top_products=_count_top_products(session, found, hotspot),
+        trend=_get_trend(period_hotspots, hotspot),
+        top_products=_count_top_products(session, period_hotspots, hotspot),
         top_batches=count_top_values(batches, limit=TOP_VALUE_COUNT),
         top_shops=count_top_values(shop_names, limit=TOP_VALUE_COUNT),
         status_counts=[
@@ -55,34 +57,36 @@ def get_hotspot_detail(
             for status in AlertStatus
             if status in status_counts
         ],
-        points=_sample_points(found, hotspot),
+        points=_sample_points(period_hotspots, hotspot),
     )
 
 
-def _get_trend(found: PeriodHotspots, hotspot: Hotspot) -> HotspotTrend:
-    ages = found.get_ages(hotspot)
+def _get_trend(period_hotspots: PeriodHotspots, hotspot: Hotspot) -> HotspotTrend:
+    ages = period_hotspots.get_ages(hotspot)
     counts_by_age, activity = Counter(ages), measure_activity(ages)
     return HotspotTrend(
-        first_day=found.trend_range.first_day,
-        last_day=found.trend_range.last_day,
-        daily_counts=[counts_by_age[age] for age in reversed(range(found.trend_range.day_count))],
+        first_day=period_hotspots.trend_range.first_day,
+        last_day=period_hotspots.trend_range.last_day,
+        daily_counts=[
+            counts_by_age[age] for age in reversed(range(period_hotspots.trend_range.day_count))
+        ],
         recent_count=activity.recent_count,
         weekly_mean=activity.weekly_mean,
     )
 
 
 def _count_top_products(
-    session: Session, found: PeriodHotspots, hotspot: Hotspot
+    session: Session, period_hotspots: PeriodHotspots, hotspot: Hotspot
 ) -> list[ProductCount]:
-    counts = count_top_values(found.reports.skus[hotspot.indexes], limit=TOP_VALUE_COUNT)
+    counts = count_top_values(period_hotspots.reports.skus[hotspot.indexes], limit=TOP_VALUE_COUNT)
     skus = [count.value for count in counts]
-    names = catalog.find_product_names(session, brand_id=found.brand_id, skus=skus)
+    names = catalog.find_product_names(session, brand_id=period_hotspots.brand_id, skus=skus)
     return [ProductCount(**dict(count), name=names.get(count.value)) for count in counts]
 
 
-def _sample_points(found: PeriodHotspots, hotspot: Hotspot) -> list[HotspotPoint]:
-    latitudes = found.reports.latitudes[hotspot.indexes].tolist()
-    longitudes = found.reports.longitudes[hotspot.indexes].tolist()
+def _sample_points(period_hotspots: PeriodHotspots, hotspot: Hotspot) -> list[HotspotPoint]:
+    latitudes = period_hotspots.reports.latitudes[hotspot.indexes].tolist()
+    longitudes = period_hotspots.reports.longitudes[hotspot.indexes].tolist()
     coordinates = sorted(set(zip(latitudes, longitudes, strict=True)))
     step = ceil(len(coordinates) / MAX_POINT_COUNT)
     return [HotspotPoint(lat=lat, lng=lng) for lat, lng in coordinates[::step]]

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Text, cast, delete, func, insert, literal, select
+from sqlalchemy import Text, cast, delete, insert, literal, select
 from sqlalchemy.orm import Session
 
 from parakh.alerts.filters import match_alert_ids
@@ -12,6 +12,7 @@ from parakh.brands.models import Brand
 from parakh.core.clock import get_current_time
 from parakh.core.date_range import get_recent_days
 from parakh.core.formatting import format_count
+from parakh.core.locks import try_acquire_lock
 from parakh.hotspots.detection import Hotspot
 from parakh.hotspots.models import NotifiedReport
 from parakh.hotspots.period import RECENT_PERIOD_DAY_COUNT, PeriodHotspots
@@ -38,18 +39,17 @@ def list_active_brand_ids(session: Session) -> list[UUID]:
 
 def notify_rising_hotspots(session: Session, *, brand_id: UUID) -> None:
     # A second worker skips the brand. Otherwise neither would see the other's uncommitted notices.
-    lock_key = func.hashtextextended(f"rising-hotspots:{brand_id}", 0)
-    if not session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
+    if not try_acquire_lock(session, f"rising-hotspots:{brand_id}"):
         return
 
     notified_ids = _load_notified_ids(session, brand_id)
     period = get_recent_days(RECENT_PERIOD_DAY_COUNT)
-    found = PeriodHotspots(session, brand_id=brand_id, period=period)
-    for hotspot in found.detection.hotspots:
-        if notified_ids.isdisjoint(found.reports.ids[hotspot.indexes]):
-            activity = measure_activity(found.get_ages(hotspot))
+    period_hotspots = PeriodHotspots(session, brand_id=brand_id, period=period)
+    for hotspot in period_hotspots.detection.hotspots:
+        if notified_ids.isdisjoint(period_hotspots.reports.ids[hotspot.indexes]):
+            activity = measure_activity(period_hotspots.get_ages(hotspot))
             if activity.is_increasing:
-                _queue_notice(session, found, hotspot, activity)
+                _queue_notice(session, period_hotspots, hotspot, activity)
 
 
 def _load_notified_ids(session: Session, brand_id: UUID) -> set[str]:
@@ -64,19 +64,19 @@ def _load_notified_ids(session: Session, brand_id: UUID) -> set[str]:
 
 
 def _queue_notice(
-    session: Session, found: PeriodHotspots, hotspot: Hotspot, activity: Activity
+    session: Session, period_hotspots: PeriodHotspots, hotspot: Hotspot, activity: Activity
 ) -> None:
     rows = select(CounterfeitReport.id, literal(get_current_time())).where(
-        match_alert_ids(found.get_report_ids(hotspot))
+        match_alert_ids(period_hotspots.get_report_ids(hotspot))
     )
     session.execute(insert(NotifiedReport).from_select(["report_id", "notified_at"], rows))
-    city, _, _ = found.get_location(hotspot)
+    city, _, _ = period_hotspots.get_location(hotspot)
     baseline = f"{activity.weekly_mean:.2f}".rstrip("0").rstrip(".")
     queue_notification(
         session,
-        brand_id=found.brand_id,
+        brand_id=period_hotspots.brand_id,
         kind=NotificationKind.HOTSPOT,
-        target_id=found.get_id(hotspot),
+        target_id=period_hotspots.get_id(hotspot),
         title=f"Counterfeit reports are rising in {city}" if city else "A hotspot is rising",
         body=(
             f"{format_count(activity.recent_count)} reports in the last {RECENT_DAY_COUNT} days, "

@@ -13,7 +13,7 @@ from parakh.hotspots.lookup import list_report_ids
 from parakh.hotspots.period import PeriodHotspots
 from parakh.hotspots.rising import measure_activity
 from parakh.hotspots.schemas import HotspotPage, HotspotResponse, HotspotStatusInput
-from parakh.hotspots.tally import count_top_values
+from parakh.hotspots.value_counts import count_top_values
 from parakh.members.models import Member
 
 CURSOR_PATTERN = r"^[0-9]{1,9}_[0-9]{1,9}_[0-9a-f-]{36}$"
@@ -25,26 +25,26 @@ def list_hotspots(
     session: Session, *, brand_id: UUID, period: DateRange, cursor: str | None, limit: int
 ) -> HotspotPage:
     """Rank by people before reports, so that one persistent reporter cannot lift a hotspot."""
-    found = PeriodHotspots(session, brand_id=brand_id, period=period)
+    period_hotspots = PeriodHotspots(session, brand_id=brand_id, period=period)
     hotspots = {
-        (-hotspot.reporter_count, -len(hotspot.indexes), found.get_id(hotspot)): hotspot
-        for hotspot in found.detection.hotspots
+        (-hotspot.reporter_count, -len(hotspot.indexes), period_hotspots.get_id(hotspot)): hotspot
+        for hotspot in period_hotspots.detection.hotspots
     }
     position = _decode_cursor(cursor) if cursor else None
     keys = nsmallest(limit + 1, (key for key in hotspots if not position or key > position))
     return HotspotPage(
-        items=describe_hotspots(session, found, [hotspots[key] for key in keys[:limit]]),
+        items=describe_hotspots(session, period_hotspots, [hotspots[key] for key in keys[:limit]]),
         next_cursor=_encode_cursor(keys[limit - 1]) if len(keys) > limit else None,
         total_count=len(hotspots),
     )
 
 
 def describe_hotspots(
-    session: Session, found: PeriodHotspots, hotspots: list[Hotspot]
+    session: Session, period_hotspots: PeriodHotspots, hotspots: list[Hotspot]
 ) -> list[HotspotResponse]:
-    items = [_describe_hotspot(found, hotspot) for hotspot in hotspots]
+    items = [_describe_hotspot(period_hotspots, hotspot) for hotspot in hotspots]
     skus = [item.top_product for item in items if item.top_product]
-    names = catalog.find_product_names(session, brand_id=found.brand_id, skus=skus)
+    names = catalog.find_product_names(session, brand_id=period_hotspots.brand_id, skus=skus)
     for item in items:
         item.top_product = item.top_product and names.get(item.top_product, item.top_product)
     return items
@@ -74,13 +74,13 @@ def set_status(
     return len(report_ids)
 
 
-def _describe_hotspot(found: PeriodHotspots, hotspot: Hotspot) -> HotspotResponse:
-    points = found.points[hotspot.indexes]
+def _describe_hotspot(period_hotspots: PeriodHotspots, hotspot: Hotspot) -> HotspotResponse:
+    points = period_hotspots.points[hotspot.indexes]
     lat, lng = get_centre(points)
-    city, state, zone = found.get_location(hotspot)
-    top_skus = count_top_values(found.reports.skus[hotspot.indexes], limit=1)
+    city, state, zone = period_hotspots.get_location(hotspot)
+    top_skus = count_top_values(period_hotspots.reports.skus[hotspot.indexes], limit=1)
     return HotspotResponse(
-        id=UUID(found.get_id(hotspot)),
+        id=UUID(period_hotspots.get_id(hotspot)),
         city=city,
         state=state,
         zone=zone,
@@ -89,7 +89,7 @@ def _describe_hotspot(found: PeriodHotspots, hotspot: Hotspot) -> HotspotRespons
         radius_km=round(get_distances(points, to_points(lat, lng)).max(), 2),
         report_count=len(points),
         reporter_count=hotspot.reporter_count,
-        is_increasing=measure_activity(found.get_ages(hotspot)).is_increasing,
+        is_increasing=measure_activity(period_hotspots.get_ages(hotspot)).is_increasing,
         top_product=top_skus[0].value if top_skus else None,
     )
 

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import delete, exists, func, insert, select, union
 from sqlalchemy.orm import Session
 
+from parakh.core.locks import acquire_lock
 from parakh.members.models import Member
 from parakh.notifications.backlog import clear_backlog
 from parakh.notifications.emails import email_backlog
@@ -59,5 +60,4 @@ def list_pending_brand_ids(session: Session) -> Sequence[UUID]:
 
 def _lock_outbox(session: Session, *, brand_id: UUID) -> None:
     # Held across network calls, so it is advisory: a row lock would block the brand's requests.
-    lock_key = func.hashtextextended(f"notifications:{brand_id}", 0)
-    session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_lock(session, f"notifications:{brand_id}")

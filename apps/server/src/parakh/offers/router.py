@@ -6,6 +6,7 @@ from parakh.core.database import DatabaseSession, get_brand_record
 from parakh.core.downloads import describe_file_response
 from parakh.core.images import MAX_IMAGE_BYTES
 from parakh.core.pagination import Page, PageQuery
+from parakh.core.uploads import MULTIPART_OVERHEAD_BYTES
 from parakh.members.dependencies import CurrentAdmin, CurrentMember
 from parakh.offers import images, queries, service
 from parakh.offers.models import Offer, OfferImage, OfferStatus
@@ -17,8 +18,6 @@ from parakh.offers.schemas import (
     OfferSummary,
 )
 from parakh.zones.models import Zone
-
-_MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
 router = APIRouter(tags=["offers"])
 
@@ -92,7 +91,7 @@ def withdraw_offer(offer_id: UUID, admin: CurrentAdmin, session: DatabaseSession
 
 
 @router.post(
-    "/offer-images", status_code=201, max_body_size=MAX_IMAGE_BYTES + _MULTIPART_OVERHEAD_BYTES
+    "/offer-images", status_code=201, max_body_size=MAX_IMAGE_BYTES + MULTIPART_OVERHEAD_BYTES
 )
 def upload_offer_image(
     file: UploadFile, admin: CurrentAdmin, session: DatabaseSession

@@ -6,10 +6,11 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from parakh.alerts.filters import build_alert_condition
-from parakh.alerts.models import CounterfeitReport
+from parakh.alerts.models import SKU_KEY, CounterfeitReport
 from parakh.core.clock import get_india_today
 from parakh.files import catalog
 from parakh.files.models import DailyZoneSales
+from parakh.files.totals import select_product_sales
 from parakh.reports import sales
 from parakh.reports.criteria import ReportCriteria
 from parakh.reports.schemas import DatedSchema, ProductFigures
@@ -65,17 +66,15 @@ def summarize_zone_sales(session: Session, criteria: ReportCriteria) -> ZoneSale
 
 def list_reported_products(session: Session, criteria: ReportCriteria) -> list[ProductFigures]:
     """List the SKUs with the most reports inside India."""
-    # The collation is that of the files' SKUs, so both sides are lower-cased alike.
-    sku_key = func.lower(CounterfeitReport.product_sku.collate("C"))
     rows = session.execute(
-        select(sku_key, func.min(CounterfeitReport.product_sku.collate("C")), func.count())
+        select(SKU_KEY, func.min(CounterfeitReport.product_sku.collate("C")), func.count())
         .where(
             build_alert_condition(criteria.alert_filter),
             CounterfeitReport.zone.is_not(None),
             CounterfeitReport.product_sku.is_not(None),
         )
-        .group_by(sku_key)
-        .order_by(func.count().desc(), sku_key)
+        .group_by(SKU_KEY)
+        .order_by(func.count().desc(), SKU_KEY)
         .limit(sales.TOP_PRODUCT_COUNT)
     ).all()
     if not rows:
@@ -98,7 +97,7 @@ def list_reported_products(session: Session, criteria: ReportCriteria) -> list[P
 def _count_units_by_sku_key(
     session: Session, criteria: ReportCriteria, sku_keys: list[str]
 ) -> dict[str, int]:
-    product_sales = sales.select_product_sales(criteria).columns
+    product_sales = select_product_sales(criteria.brand_id, criteria.date_range).columns
     sku_key = func.lower(product_sales.sku)
     rows = session.execute(
         select(sku_key, func.sum(product_sales.units_sold))

@@ -14,6 +14,7 @@ from parakh.files import catalog
 from parakh.files.categories import get_category_key
 from parakh.files.models import Product
 from parakh.files.schemas import ProductResponse
+from parakh.files.totals import select_category_sales
 from parakh.members.models import Member
 from parakh.reports import sales
 from parakh.reports.criteria import ReportCriteria, ReportType
@@ -88,7 +89,7 @@ def list_counterfeit_records(
 def count_records(session: Session, criteria: ReportCriteria) -> int:
     if criteria.type is ReportType.COUNTERFEIT:
         return sum(count_alerts_by_zone(session, criteria.alert_filter).values())
-    totals = sales.select_category_sales(criteria).columns
+    totals = select_category_sales(criteria.brand_id, criteria.date_range).columns
     return int(session.scalar(select(func.sum(totals.row_count))) or 0)
 
 

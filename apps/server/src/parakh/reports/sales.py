@@ -5,13 +5,14 @@ from datetime import date
 from decimal import Decimal
 from itertools import groupby
 
-from sqlalchemy import Subquery, desc, func, select
+from sqlalchemy import desc, func, select
 from sqlalchemy.orm import Session
 
 from parakh.core.clock import get_india_today
 from parakh.core.formatting import round_to_paisa
 from parakh.files import catalog
 from parakh.files.models import DailySales
+from parakh.files.totals import select_category_sales, select_product_sales
 from parakh.reports.comparison import compare_with_previous_period, compute_share
 from parakh.reports.criteria import ReportCriteria
 from parakh.reports.schemas import LeftOutFile, SalesSlice, SalesSummary
@@ -80,7 +81,7 @@ def _count_ungrouped_slices(category_count: int) -> int:
 
 def list_category_totals(session: Session, criteria: ReportCriteria) -> list[CategoryTotal]:
     """List the categories, largest first, each labelled with its most frequent spelling."""
-    sales = select_category_sales(criteria).columns
+    sales = select_category_sales(criteria.brand_id, criteria.date_range).columns
     rows = session.execute(
         select(
             sales.category_key,
@@ -108,7 +109,7 @@ def list_category_totals(session: Session, criteria: ReportCriteria) -> list[Cat
 
 
 def list_top_products(session: Session, criteria: ReportCriteria) -> list[ProductTotal]:
-    sales = select_product_sales(criteria).columns
+    sales = select_product_sales(criteria.brand_id, criteria.date_range).columns
     rows = session.execute(
         select(
             func.min(sales.sku),
@@ -121,22 +122,6 @@ def list_top_products(session: Session, criteria: ReportCriteria) -> list[Produc
         .limit(TOP_PRODUCT_COUNT)
     )
     return [ProductTotal(sku, name, value, int(units)) for sku, name, value, units in rows]
-
-
-def select_product_sales(criteria: ReportCriteria) -> Subquery:
-    return catalog.select_product_sales(
-        brand_id=criteria.brand_id,
-        start_date=criteria.date_range.first_day,
-        end_date=criteria.date_range.last_day,
-    )
-
-
-def select_category_sales(criteria: ReportCriteria) -> Subquery:
-    return catalog.select_category_sales(
-        brand_id=criteria.brand_id,
-        start_date=criteria.date_range.first_day,
-        end_date=criteria.date_range.last_day,
-    )
 
 
 def _sum_values(categories: list[CategoryTotal]) -> Decimal:

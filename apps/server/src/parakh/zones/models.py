@@ -2,6 +2,8 @@
 
 from enum import StrEnum
 
+OUTSIDE_INDIA_LABEL = "Outside India"
+
 
 class Zone(StrEnum):
     NORTH = "North"
@@ -15,3 +17,7 @@ class Zone(StrEnum):
     def label(self) -> str:
         """The zone's name in user-facing text."""
         return "North-East" if self is Zone.NORTH_EAST else self.value
+
+
+def format_zone(zone: Zone | None) -> str:
+    return zone.label if zone else OUTSIDE_INDIA_LABEL

@@ -72,7 +72,7 @@ class DateOrder(Enum):
 @lru_cache(maxsize=PARSER_CACHE_SIZE, typed=True)
 def detect_date_order(value: object) -> DateOrder | None:
     """Return the orders that `value` allows, or None when the order plays no part in it."""
-    match = _NUMERIC_DATE.fullmatch(_normalize(format_value(value)))
+    match = _NUMERIC_DATE.fullmatch(_normalize_text(format_value(value)))
     if match is None:
         return None
     year, first, second = _expand_year(match["year"]), int(match["day"]), int(match["month"])
@@ -86,7 +86,7 @@ def detect_date_order(value: object) -> DateOrder | None:
 @lru_cache(maxsize=PARSER_CACHE_SIZE, typed=True)
 def parse_date(value: object, epoch: datetime, is_month_first: bool = False) -> date:
     """Parse `value`; `epoch` is the origin of the workbook's serial numbers."""
-    sale_date = _parse_text_date(_normalize(read_text(value)), epoch, is_month_first)
+    sale_date = _parse_text_date(_normalize_text(read_text(value)), epoch, is_month_first)
     if sale_date is None:
         order = "month/day/year" if is_month_first else "day/month/year"
         raise CellError(f"is not a real date (write it as {order})")
@@ -95,7 +95,7 @@ def parse_date(value: object, epoch: datetime, is_month_first: bool = False) -> 
     return sale_date
 
 
-def _normalize(text: str) -> str:
+def _normalize_text(text: str) -> str:
     return convert_digits(unicodedata.normalize("NFKC", text).casefold()).removeprefix("'")
 
 

@@ -149,7 +149,7 @@ class WorkbookReader:
         )
 
     def _reject_decimal_commas(self) -> None:
-        """A stray "12,50" is a row error. Where it is the habit, "3.185" would be misread too."""
+        """A stray "12,50" is a row error. Where it is frequent, "3.185" would be misread too."""
         comma_rows = [row for row in self._deferred_rows if has_decimal_comma(row.values.price)]
         if len(comma_rows) > max(1, self._data_row_count // 10):
             row = comma_rows[0]
