@@ -3,7 +3,7 @@ export { AuthenticatedImage } from "./components/AuthenticatedImage";
 export { FormLoader } from "./components/FormLoader";
 export { PagedList } from "./components/PagedList";
 export { QueryBanner } from "./components/QueryBanner";
-export { type QueryState, QueryView } from "./components/QueryView";
+export { QueryFallback, type QueryState, QueryView } from "./components/QueryView";
 export { useIsOffline } from "./connectivity";
 export {
   type ErrorMessages,

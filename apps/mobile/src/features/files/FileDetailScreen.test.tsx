@@ -1,13 +1,17 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { apiError, fakeApi, getPathname, renderScreen } from "@/testing";
+import {
+  apiError,
+  buildPage,
+  fakeApi,
+  findButton,
+  getPathname,
+  pressButton,
+  renderScreen,
+} from "@/testing";
 import { FileDetailScreen } from "./FileDetailScreen";
-import { buildFile, buildLeftOutFile, buildPage, buildPickedFile, buildProduct } from "./testData";
+import { buildFile, buildLeftOutFile, buildPickedFile, buildProduct } from "./testData";
 
 const ROW_ERROR = { id: "e1", sheetName: "Sales", rowNumber: 8, message: "Price is missing." };
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 function renderFile(file = buildFile(), options: Parameters<typeof renderScreen>[1] = {}) {
   fakeApi.on("GET /files/f1", file);
@@ -125,7 +129,7 @@ it("offers no second Replace on a failed file", async () => {
 
   await pressButton("More actions");
 
-  await screen.findByRole("button", { name: "Close" });
+  await findButton("Close");
   expect(screen.queryByRole("button", { name: /^Replace/ })).toBeNull();
 });
 

@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { StyleSheet } from "react-native";
-import { isNotFound, QueryBanner } from "@/api";
-import { QueryFallback } from "@/api/components/QueryView";
+import { isNotFound, QueryBanner, QueryFallback } from "@/api";
 import { Screen, ScreenHeader, Skeleton, SkeletonGroup, SkeletonList } from "@/components";
 import { radii, sizes, spacing } from "@/theme";
 import { FileDetail } from "./detail/FileDetail";

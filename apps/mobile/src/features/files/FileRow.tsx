@@ -20,7 +20,7 @@ export function FileRow({ file }: { file: ProductFileResponse }) {
       leading={<IconTile icon="document-text-outline" tone={getStatusDisplay(file).tone} />}
       trailing={<FileStatusBadge file={file} />}
       hasChevron={false}
-      onPress={() => router.push(`/files/${file.id}`)}
+      onPress={() => router.navigate(`/files/${file.id}`)}
     />
   );
 }

@@ -1,16 +1,19 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { endSession } from "@/features/session";
 import { BYTES_PER_MB } from "@/lib/fileSizes";
-import { apiError, fakeApi, getPathname, renderScreen } from "@/testing";
+import {
+  apiError,
+  buildPage,
+  fakeApi,
+  findButton,
+  getPathname,
+  pressButton,
+  renderScreen,
+  stallRequest,
+} from "@/testing";
 import { FilesScreen } from "./FilesScreen";
-import { buildFile, buildLeftOutFile, buildPage, buildPickedFile } from "./testData";
+import { buildFile, buildLeftOutFile, buildPickedFile } from "./testData";
 import { resetUploads, useUploadStore } from "./upload/uploadStore";
-
-const neverAnswer = () => new Promise(() => {});
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function uploadPickedFile(file = buildPickedFile()) {
   const services = { filePicker: { pickDocument: async () => file } };
@@ -67,7 +70,7 @@ it("disables uploading while offline", async () => {
 
   await renderScreen(<FilesScreen />, { isOffline: true });
 
-  expect(await screen.findByRole("button", { name: "Upload" })).toBeDisabled();
+  expect(await findButton("Upload")).toBeDisabled();
 });
 
 it.each([
@@ -82,7 +85,7 @@ it.each([
 });
 
 it("shows the upload's progress", async () => {
-  fakeApi.on("POST /files", neverAnswer);
+  fakeApi.on("POST /files", stallRequest);
   await uploadPickedFile();
   await screen.findByText(/Uploading/);
   const progressEvent = { progress: 0.5, loaded: 1024, bytes: 1024, lengthComputable: true };
@@ -93,7 +96,7 @@ it("shows the upload's progress", async () => {
 });
 
 it("aborts the request when the upload is cancelled", async () => {
-  fakeApi.on("POST /files", neverAnswer);
+  fakeApi.on("POST /files", stallRequest);
   await uploadPickedFile();
 
   await pressButton("Cancel upload");
@@ -103,7 +106,7 @@ it("aborts the request when the upload is cancelled", async () => {
 });
 
 it("drops a running upload at sign-out", async () => {
-  fakeApi.on("POST /files", neverAnswer);
+  fakeApi.on("POST /files", stallRequest);
   await uploadPickedFile();
   await screen.findByText(/Uploading/);
 

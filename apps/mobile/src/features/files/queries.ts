@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { invalidateTags, useCursorList } from "@/api";
+import { invalidateAffectedQueries, useCursorList } from "@/api";
 import {
   getFileOptions,
   listFilesInfiniteOptions,
@@ -28,5 +28,5 @@ export function useFile(fileId: string) {
 
 /** Refetches everything that is computed from the brand's files. */
 export function invalidateFileData(): Promise<void> {
-  return invalidateTags("files", "reports", "dashboard", "alerts", "hotspots");
+  return invalidateAffectedQueries("file.updated");
 }

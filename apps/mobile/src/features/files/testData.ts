@@ -57,7 +57,3 @@ export function buildPickedFile(overrides: Partial<PickedFile> = {}): PickedFile
   const uri = "file:///cache/picked";
   return { name: "April.xlsx", sizeBytes: 2048, uri, formPart: new Blob(["x"]), ...overrides };
 }
-
-export function buildPage<Item>(...items: Item[]) {
-  return { items, nextCursor: null };
-}

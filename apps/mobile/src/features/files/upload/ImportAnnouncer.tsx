@@ -31,7 +31,7 @@ export function ImportAnnouncer({ fileId }: { fileId: string }) {
 
 function showResult(file: ProductFileResponse): void {
   const { id, fileName, status } = file;
-  const onPress = () => router.push(`/files/${id}`);
+  const onPress = () => router.navigate(`/files/${id}`);
   if (status === "failed") {
     showToast({ tone: "error", title: `${fileName} failed`, message: "Tap to see why.", onPress });
     return;

@@ -48,7 +48,7 @@ function UploadFailure({ upload }: { upload: Upload }) {
 
   function openDuplicate() {
     removeUpload(upload);
-    router.push(`/files/${duplicateFileId}`);
+    router.navigate(`/files/${duplicateFileId}`);
   }
 
   return (
