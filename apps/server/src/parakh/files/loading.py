@@ -8,6 +8,7 @@ from sqlalchemy import func, insert, select
 from sqlalchemy.orm import Session
 
 from parakh.files.categories import get_category_key
+from parakh.files.importer.prefetch import prefetch_items
 from parakh.files.importer.rows import InvalidRow, Sale
 from parakh.files.models import DailySales, ProductFile, RowError
 from parakh.files.summaries import write_summaries
@@ -18,6 +19,11 @@ _COPY_PRODUCTS = """
         sku, name, category, price, units_sold, sale_date, batch, state, zone
     ) FROM STDIN
 """
+# Declared types spare psycopg a look-up for each value.
+_COLUMN_TYPES = [
+    *("text", "text", "int4", "text"),
+    *("text", "text", "text", "numeric", "int4", "date", "text", "text", "text"),
+]
 
 
 def load_sales(session: Session, *, file: ProductFile, sales: Iterable[tuple[int, Sale]]) -> None:
@@ -28,7 +34,8 @@ def load_sales(session: Session, *, file: ProductFile, sales: Iterable[tuple[int
     connection = cast(psycopg.Connection[Any], session.connection().connection.driver_connection)
     brand_id, file_id = str(file.brand_id), str(file.id)
     with connection.cursor() as cursor, cursor.copy(_COPY_PRODUCTS) as copy:
-        for position, sale in sales:
+        copy.set_types(_COLUMN_TYPES)
+        for position, sale in prefetch_items(sales):
             copy.write_row((brand_id, file_id, position, get_category_key(sale.category), *sale))
     write_summaries(session, file_id=file.id)
 

@@ -11,6 +11,7 @@ from parakh.files.importer.errors import CellError, WorkbookError
 from parakh.files.importer.header import Header, find_header, is_subheader_row, match_later_header
 from parakh.files.importer.merges import MergedCells
 from parakh.files.importer.numbers import has_decimal_comma
+from parakh.files.importer.prefetch import prefetch_items
 from parakh.files.importer.repeats import FingerprintSet, compute_fingerprint
 from parakh.files.importer.rows import InvalidRow, RowValues, Sale
 from parakh.files.importer.sheets import Row, Sheet
@@ -65,7 +66,7 @@ class WorkbookReader:
         self._reject_repeated_sheets()
 
     def _read_sheet(self, sheet: Sheet) -> Iterator[tuple[int, Sale]]:
-        numbered_rows = enumerate(sheet.rows, start=1)
+        numbered_rows = enumerate(prefetch_items(sheet.rows), start=1)
         header, preceding_rows, missing_columns = find_header(sheet.name, numbered_rows)
         if header is None:
             if missing_columns:
@@ -117,7 +118,7 @@ class WorkbookReader:
 
     def _record_date_order(self, values: RowValues) -> bool:
         """Note what the row's date shows, and return whether its meaning is still open."""
-        if DateOrder.DAY_FIRST in self._date_orders:
+        if not isinstance(values.sale_date, str) or DateOrder.DAY_FIRST in self._date_orders:
             return False
         order = detect_date_order(values.sale_date)
         if order is not None:

@@ -114,14 +114,21 @@ def parse_sale(values: RowValues, epoch: datetime, is_month_first: bool) -> Sale
     if values.non_sale_status:
         raise CellError("is not a sale")
     return Sale(
-        parse_text(values.sku, MAX_CODE_LENGTH),
-        parse_text(values.name, MAX_NAME_LENGTH),
-        parse_text(values.category, MAX_CODE_LENGTH),
+        *_parse_product(values.sku, values.name, values.category),
         parse_price(values.price),
         parse_units(values.units_sold),
         parse_date(values.sale_date, epoch, is_month_first),
         _parse_batch(values.batch),
         *_parse_state(values.state),
+    )
+
+
+@lru_cache(maxsize=PARSER_CACHE_SIZE, typed=True)
+def _parse_product(sku: object, name: object, category: object) -> tuple[str, str, str]:
+    return (
+        parse_text(sku, MAX_CODE_LENGTH),
+        parse_text(name, MAX_NAME_LENGTH),
+        parse_text(category, MAX_CODE_LENGTH),
     )
 
 

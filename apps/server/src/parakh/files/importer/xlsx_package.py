@@ -118,7 +118,7 @@ def _write_workbook(
             continue
         path = f"sheet{sheet_id}.xml"
         markup = archive.read_part(part.path)
-        with reduced.open(f"xl/{path}", "w") as output:
+        with io.BufferedWriter(reduced.open(f"xl/{path}", "w")) as output:
             write_reduced_worksheet(markup, output, is_uncalculated=is_uncalculated)
         range_limit = _MAX_MERGED_RANGE_COUNT - sum(map(len, merged_ranges_by_sheet.values()))
         merged_ranges = list(islice(find_merged_ranges(markup), range_limit))
