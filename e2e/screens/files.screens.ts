@@ -1,6 +1,5 @@
-import type { Page } from "@playwright/test";
 import {
-  captureScreen,
+  captureWhenVisible,
   disconnectApi,
   expect,
   failApi,
@@ -9,18 +8,10 @@ import {
   stallApi,
   test,
 } from "../support";
-import { IMPORT_TIMEOUT_MS, importFile, pickFile, readWorkbook } from "../support/files";
+import { importFile, pickFile, readWorkbook } from "../support/files";
+import { pressButton } from "../support/locators";
 
 const LONG_NAME = "दक्षिण क्षेत्र बिक्री रजिस्टर - distributors and modern trade (final, revised).xlsx";
-
-async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
-  await expect(page.getByText(text).last()).toBeVisible({ timeout: IMPORT_TIMEOUT_MS });
-  await captureScreen(page, name);
-}
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name }).last().click();
-}
 
 test("files and file detail", async ({ page, demo }) => {
   await openApp(page, demo.admin, "/files");
@@ -110,4 +101,15 @@ test("failed, parsing and multilingual files", async ({ page, admin }) => {
   await interceptApi(page, /^\/files\/[^/]+$/, (route) => route.fulfill({ json }));
   await openApp(page, admin, `/files/${file.id}`);
   await captureWhenVisible(page, "Reading the rows", "file-detail-parsing");
+});
+
+test("an overlap whose replacement would lose rows", async ({ page, admin }) => {
+  await importFile(admin, readWorkbook("valid-100-rows.xls", "April to December.xls"));
+  const file = await importFile(admin, readWorkbook("valid-100-rows.xlsx", "Corrections.xlsx"));
+  const overlaps = file.overlaps.map((overlap) => ({ ...overlap, repeatedRowCount: 60 }));
+  const json = { ...file, duplicateRowCount: 60, overlaps };
+  await interceptApi(page, /^\/files\/[^/]+$/, (route) => route.fulfill({ json }));
+  await openApp(page, admin, `/files/${file.id}`);
+  await pressButton(page, "Replace or count both");
+  await captureWhenVisible(page, /missing or different/, "files-overlap-partial");
 });

@@ -1,8 +1,10 @@
 import path from "node:path";
-import { type Page, test } from "@playwright/test";
+import { expect, type Page, test } from "@playwright/test";
 import { ROOT_DIRECTORY } from "../../dev/scripts/environment";
 
 const TRANSITION_MS = 600;
+/** Long enough for the worker to import a file. */
+const TEXT_TIMEOUT_MS = 60_000;
 
 /** Imitates a phone's font size setting, which a browser lacks. A scale of 1 undoes it. */
 function scaleText(scale: number): void {
@@ -22,6 +24,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   const { use, metadata } = test.info().project;
   const saveScreenshot = (directoryName: string) =>
     page.screenshot({
+      animations: "disabled",
       path: path.join(ROOT_DIRECTORY, "screenshots", directoryName, `${name}.png`),
     });
 
@@ -33,4 +36,9 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await saveScreenshot(`${use.viewport?.width}-large-text`);
     await page.evaluate(scaleText, 1);
   }
+}
+
+export async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
+  await expect(page.getByText(text).last()).toBeVisible({ timeout: TEXT_TIMEOUT_MS });
+  await captureScreen(page, name);
 }

@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     alignContent: "center",
     columnGap: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md - sizes.border,
   },
   value: { flexGrow: 1, maxWidth: "100%", alignItems: "flex-end" },
   valueText: { maxWidth: "100%" },

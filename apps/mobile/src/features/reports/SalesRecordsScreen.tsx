@@ -53,7 +53,7 @@ function SalesRecords(slice: Slice) {
           </>
         }
         ListFooterComponent={hasSales ? <TableEnd /> : null}
-        skeleton={<SkeletonList />}
+        skeleton={<SkeletonList leadingSize={0} />}
         errorTitle="Couldn’t load the records"
         empty={
           <EmptyState
