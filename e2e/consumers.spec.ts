@@ -4,7 +4,7 @@ import { CONSUMER, createConsumer, getBirthdayIn } from "./support/consumers";
 import { confirmDialog, getButton } from "./support/locators";
 import { createOffer, OFFER, pickDate } from "./support/offers";
 
-test("check 12: a consumer with a birthday in 10 days is an upcoming occasion", async ({
+test("acceptance 12: a consumer with a birthday in 10 days is an upcoming occasion", async ({
   page,
   admin,
 }) => {

@@ -1,13 +1,7 @@
-import type { APIRequestContext, Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 import { type Account, expect, openApp, readJson, test, waitForEmail } from "./support";
-import { postReport } from "./support/alerts";
+import { postReport, REPORT_DESCRIPTION } from "./support/alerts";
 import { followLink } from "./support/links";
-
-const DESCRIPTION = "The cap has no seal.";
-
-function postKarnatakaReport(consumerApi: APIRequestContext): Promise<string> {
-  return postReport(consumerApi, { lat: 12.9716, lng: 77.5946, description: DESCRIPTION });
-}
 
 async function readPushToken({ api }: Account): Promise<string | null> {
   const session = await readJson<{ member: { pushToken: string | null } }>(
@@ -32,14 +26,14 @@ function startAppByTap(page: Page, reportId: string) {
   return setDevOverride(page, "launchPayload", JSON.stringify(payload));
 }
 
-test("check 7: a report in Karnataka arrives by push, and a tap opens it as South and new", async ({
+test("acceptance 7: a report in Karnataka arrives by push, and a tap opens it as South and new", async ({
   page,
   admin,
   consumerApi,
 }) => {
   await openRegisteredApp(page, admin);
 
-  const reportId = await postKarnatakaReport(consumerApi);
+  const reportId = await postReport(consumerApi);
   await expect
     .poll(() => page.evaluate("parakhDev.push.receivedMessages"))
     .toMatchObject([
@@ -47,7 +41,7 @@ test("check 7: a report in Karnataka arrives by push, and a tap opens it as Sout
     ]);
   await page.evaluate("parakhDev.push.tapLastMessage()");
 
-  await expect(page.getByText(DESCRIPTION)).toBeVisible();
+  await expect(page.getByText(REPORT_DESCRIPTION)).toBeVisible();
   await expect(page.getByText(/South zone/)).toBeVisible();
   await expect(page.getByText("New", { exact: true })).toBeVisible();
 });
@@ -55,16 +49,16 @@ test("check 7: a report in Karnataka arrives by push, and a tap opens it as Sout
 test("an open app shows a banner that opens the report", async ({ page, admin, consumerApi }) => {
   await openRegisteredApp(page, admin);
 
-  await postKarnatakaReport(consumerApi);
+  await postReport(consumerApi);
   await page.getByText("New counterfeit report", { exact: true }).click();
 
-  await expect(page.getByText(DESCRIPTION)).toBeVisible();
+  await expect(page.getByText(REPORT_DESCRIPTION)).toBeVisible();
 });
 
 test("a new report raises the Alerts tab's badge", async ({ page, admin, consumerApi }) => {
   await openRegisteredApp(page, admin);
 
-  await postKarnatakaReport(consumerApi);
+  await postReport(consumerApi);
 
   await expect(page.getByRole("tab", { name: "Alerts, 1 unread" })).toBeVisible();
 });
@@ -74,11 +68,11 @@ test("a tap that starts the app opens the report above the tabs", async ({
   admin,
   consumerApi,
 }) => {
-  await startAppByTap(page, await postKarnatakaReport(consumerApi));
+  await startAppByTap(page, await postReport(consumerApi));
 
   await openApp(page, admin);
 
-  await expect(page.getByText(DESCRIPTION)).toBeVisible();
+  await expect(page.getByText(REPORT_DESCRIPTION)).toBeVisible();
   await page.getByRole("button", { name: "Back" }).click();
   await expect(page.getByRole("tab", { name: "Dashboard" })).toBeVisible();
 });
@@ -90,14 +84,14 @@ test("a tap while signed out opens the report after sign-in", async ({
 }) => {
   const password = "neem and tulsi";
   await admin.api.put("/auth/password", { data: { newPassword: password } });
-  await startAppByTap(page, await postKarnatakaReport(consumerApi));
+  await startAppByTap(page, await postReport(consumerApi));
   await openApp(page, null);
 
   await page.getByLabel("Work email").fill(admin.email);
   await page.getByLabel("Password", { exact: true }).fill(password);
   await page.getByRole("button", { name: "Sign in", exact: true }).click();
 
-  await expect(page.getByText(DESCRIPTION)).toBeVisible();
+  await expect(page.getByText(REPORT_DESCRIPTION)).toBeVisible();
 });
 
 test("with permission denied, Alerts shows the prompt and the member is emailed", async ({
@@ -109,18 +103,18 @@ test("with permission denied, Alerts shows the prompt and the member is emailed"
   await openApp(page, admin, "/alerts");
   await expect(page.getByText("Notifications are off on this phone")).toBeVisible();
 
-  await postKarnatakaReport(consumerApi);
+  await postReport(consumerApi);
 
   const email = await waitForEmail(admin.email, /Counterfeit reported in Bengaluru/);
   expect(email.text).toContain("Karnataka · South");
 });
 
 test("an email's button opens its report", async ({ page, admin, consumerApi }) => {
-  await postKarnatakaReport(consumerApi);
+  await postReport(consumerApi);
   const email = await waitForEmail(admin.email, /Counterfeit reported in Bengaluru/);
   await openApp(page, admin);
 
   await followLink(page, email.text.match(/Open the report: (\S+)/)?.[1] ?? "");
 
-  await expect(page.getByText(DESCRIPTION)).toBeVisible();
+  await expect(page.getByText(REPORT_DESCRIPTION)).toBeVisible();
 });

@@ -15,7 +15,7 @@ async function pressAndConfirm(page: Page, name: string): Promise<void> {
   await confirmDialog(page, name);
 }
 
-test("check 10: an offer with a past start goes live, and withdrawing hides it", async ({
+test("acceptance 10: an offer with a past start goes live, and withdrawing hides it", async ({
   page,
   admin,
   consumerApi,

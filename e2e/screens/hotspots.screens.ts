@@ -10,55 +10,53 @@ import {
   test,
 } from "../support";
 import { postReport } from "../support/alerts";
+import { pressButton } from "../support/locators";
 
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true }).click({ timeout: 60_000 });
-
-async function captureWithText(page: Page, name: string, text: string) {
+async function scrollAndCapture(page: Page, text: string, name: string) {
   const element = page.getByText(text).filter({ visible: true }).last();
   // A refetch on socket connection can remount the element while it scrolls.
   await expect(() => element.scrollIntoViewIfNeeded()).toPass({ timeout: 60_000 });
-  await captureScreen(page, `hotspots-${name}`);
+  await captureScreen(page, name);
 }
 
 test("from the Dashboard to a pack", async ({ page, demo }) => {
   await openApp(page, demo.admin);
-  await captureWithText(page, "dashboard", "See other periods");
+  await scrollAndCapture(page, "See other periods", "hotspots-dashboard");
   await pressButton(page, /See other periods/);
-  await captureWithText(page, "list", "with the most people first");
+  await scrollAndCapture(page, "with the most people first", "hotspots-list");
   await pressButton(page, /Delhi.*people/);
-  await captureWithText(page, "detail", "Radius");
-  await captureWithText(page, "detail-top-values", "Top batches");
+  await scrollAndCapture(page, "Radius", "hotspots-detail");
+  await scrollAndCapture(page, "Top batches", "hotspots-detail-top-values");
   await page.getByText("Amla Hair Oil 200 ml", { exact: true }).last().scrollIntoViewIfNeeded();
   await captureScreen(page, "hotspots-detail-reports");
   await pressButton(page, "Set status");
   await pressButton(page, "Dismissed");
-  await captureWithText(page, "status", "this one will disappear");
+  await scrollAndCapture(page, "this one will disappear", "hotspots-status");
   await pressButton(page, "Close");
   await pressButton(page, "Evidence pack");
-  await captureWithText(page, "evidence", "The pack will hold");
+  await scrollAndCapture(page, "The pack will hold", "hotspots-evidence");
   await page.getByRole("switch").click();
-  await captureWithText(page, "evidence-details", "can identify the reporters");
+  await scrollAndCapture(page, "can identify the reporters", "hotspots-evidence-details");
   await pressButton(page, "Create pack");
-  await captureWithText(page, "evidence-building", "Building your pack");
-  await captureWithText(page, "evidence-ready", "Your pack is ready");
+  await scrollAndCapture(page, "Building your pack", "hotspots-evidence-building");
+  await scrollAndCapture(page, "Your pack is ready", "hotspots-evidence-ready");
   await pressButton(page, "Close");
 
   const json = { reportCount: 1340, maxReportCount: 200, alertIds: [] };
   await interceptApi(page, /evidence-selection/, (route) => route.fulfill({ json }));
   await pressButton(page, "Evidence pack");
-  await captureWithText(page, "evidence-too-large", "Narrow the dates");
+  await scrollAndCapture(page, "Narrow the dates", "hotspots-evidence-too-large");
 });
 
 test("a year as an analyst, then offline", async ({ page, demo }) => {
   await openApp(page, demo.analyst, "/hotspots");
   await page.getByRole("tab", { name: "1 year" }).click();
-  await captureWithText(page, "list-year", "with the most people first");
+  await scrollAndCapture(page, "with the most people first", "hotspots-list-year");
   await pressButton(page, /Bhiwandi.*people/);
-  await captureWithText(page, "analyst-year", "Reports a week");
+  await scrollAndCapture(page, "Reports a week", "hotspots-analyst-year");
   await disconnectApi(page);
   await page.reload();
-  await captureWithText(page, "offline", "You’re offline");
+  await scrollAndCapture(page, "You’re offline", "hotspots-offline");
 });
 
 test("checks on an alert", async ({ page, demo }) => {
@@ -68,9 +66,9 @@ test("checks on an alert", async ({ page, demo }) => {
     .getByRole("button", { name: /Amla Hair Oil 200 ml, Delhi/ })
     .first()
     .click();
-  await captureWithText(page, "checks", "other reports within 5 km");
+  await scrollAndCapture(page, "other reports within 5 km", "hotspots-checks");
   await pressButton(page, "Export evidence");
-  await captureWithText(page, "evidence-one-report", "Include reporter details");
+  await scrollAndCapture(page, "Include reporter details", "hotspots-evidence-one-report");
 });
 
 test("long content", async ({ page, admin, consumerApi }) => {
@@ -84,21 +82,21 @@ test("long content", async ({ page, admin, consumerApi }) => {
   await postReport(consumerApi, report);
   await postReport(consumerApi, report);
   await openApp(page, admin, `/hotspots/${await postReport(consumerApi, report)}`);
-  await captureWithText(page, "long", "Radius");
-  await captureWithText(page, "long-top-values", "3 new");
+  await scrollAndCapture(page, "Radius", "hotspots-long");
+  await scrollAndCapture(page, "3 new", "hotspots-long-top-values");
 });
 
 test("empty, gone, loading and error", async ({ page, admin, consumerApi }) => {
   const hotspotRoute = `/hotspots/${await postReport(consumerApi)}`;
   await openApp(page, admin);
-  await captureWithText(page, "dashboard-empty", "See other periods");
+  await scrollAndCapture(page, "See other periods", "hotspots-dashboard-empty");
   await pressButton(page, /See other periods/);
-  await captureWithText(page, "list-empty", "No hotspots in this period");
+  await scrollAndCapture(page, "No hotspots in this period", "hotspots-list-empty");
   await openApp(page, admin, hotspotRoute);
-  await captureWithText(page, "gone", "No longer a hotspot");
+  await scrollAndCapture(page, "No longer a hotspot", "hotspots-gone");
   await failApi(page, /^\/hotspots/);
   await openApp(page, admin, hotspotRoute);
-  await captureWithText(page, "error", "Couldn’t load this hotspot");
+  await scrollAndCapture(page, "Couldn’t load this hotspot", "hotspots-error");
   await stallApi(page, /^\/hotspots/);
   await openApp(page, admin, hotspotRoute);
   await expect(page.getByRole("heading", { name: "Hotspot" })).toBeVisible();

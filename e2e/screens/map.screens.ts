@@ -1,10 +1,6 @@
-import type { Page } from "@playwright/test";
 import { captureScreen, disconnectApi, expect, failApi, openApp, stallApi, test } from "../support";
 import { postReport } from "../support/alerts";
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name }).first().click();
-}
+import { getButton, pressButton } from "../support/locators";
 
 test("map of the demo brand", async ({ page, demo }) => {
   await openApp(page, demo.admin, "/map");
@@ -23,7 +19,9 @@ test("map of the demo brand", async ({ page, demo }) => {
   await pressButton(page, "Zoom in");
   await captureScreen(page, "map-zoomed");
   await pressButton(page, "Show all of India");
-  await pressButton(page, /reports near (New )?Delhi/);
+  await getButton(page, /reports near (New )?Delhi/)
+    .first()
+    .click();
   await captureScreen(page, "map-cluster");
 
   await disconnectApi(page);

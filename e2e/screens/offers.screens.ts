@@ -1,4 +1,3 @@
-import type { Page } from "@playwright/test";
 import {
   captureScreen,
   disconnectApi,
@@ -9,19 +8,15 @@ import {
   stallApi,
   test,
 } from "../support";
-import { confirmDialog } from "../support/locators";
+import { confirmDialog, pressButton } from "../support/locators";
 import { chooseImage, createOffer, fillOfferForm, pickDate } from "../support/offers";
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole("button", { name }).click();
-}
 
 test("offers of the demo brand", async ({ page, demo }) => {
   await openApp(page, demo.admin, "/offers");
   await expect(page.getByText("Festive hair care week")).toBeVisible();
   await captureScreen(page, "offers-list");
 
-  await pressButton(page, "Festive hair care week");
+  await pressButton(page, /Festive hair care week/);
   await captureScreen(page, "offers-detail-live");
   await pressButton(page, "Withdraw");
   await captureScreen(page, "offers-withdraw");
@@ -35,7 +30,7 @@ test("offers of the demo brand", async ({ page, demo }) => {
   await pressButton(page, "Back");
 
   await pressButton(page, "Draft · 1");
-  await pressButton(page, "New parents’ starter kit");
+  await pressButton(page, /New parents’ starter kit/);
   await captureScreen(page, "offers-detail-draft");
 });
 
@@ -105,7 +100,7 @@ test("offers with long text", async ({ page, admin }) => {
   await expect(page.getByText("Buy two")).toBeVisible();
   await captureScreen(page, "offers-long");
 
-  await pressButton(page, "Buy two");
+  await pressButton(page, /Buy two/);
   await captureScreen(page, "offers-detail-long");
   await pressButton(page, "Back");
   await pressButton(page, "Expired");

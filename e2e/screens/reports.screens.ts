@@ -10,6 +10,7 @@ import {
   stallApi,
   test,
 } from "../support";
+import { pressButton } from "../support/locators";
 
 const REPORT_PATH = /^\/reports$/;
 const LONG_LABELS = [
@@ -17,9 +18,6 @@ const LONG_LABELS = [
   "आयुर्वेदिक केश तेल",
   "சந்தன சோப்பு மற்றும் குளியல் பொடி",
 ];
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true }).last().click();
 
 async function scrollToEnd(page: Page): Promise<void> {
   await page.mouse.move(160, 300);

@@ -2,6 +2,8 @@ import { randomUUID } from "node:crypto";
 import type { APIRequestContext, Locator, Page } from "@playwright/test";
 import { readJson } from "./accounts";
 
+export const REPORT_DESCRIPTION = "The cap has no seal.";
+
 /** Posts a report as the consumer service, by default in Bengaluru. Returns its id. */
 export async function postReport(
   consumerApi: APIRequestContext,
@@ -11,7 +13,7 @@ export async function postReport(
     externalId: randomUUID(),
     lat: 12.9716,
     lng: 77.5946,
-    description: "The cap has no seal.",
+    description: REPORT_DESCRIPTION,
     ...overrides,
   };
   const receipt = await readJson<{ id: string }>(

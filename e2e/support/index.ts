@@ -14,7 +14,7 @@ export * from "./accounts";
 export * from "./app";
 export * from "./inbox";
 export { getInstallation } from "./installation";
-export { captureScreen } from "./screenshots";
+export { captureScreen, captureWhenVisible } from "./screenshots";
 
 type TestFixtures = {
   /** The admin of a new, empty brand. `analyst` and `consumerApi` belong to the same brand. */
