@@ -1,4 +1,4 @@
-/** The loading, error, offline and analyst states that no feature's own file captures. */
+/** The states that no feature's own file captures. */
 import type { Page } from "@playwright/test";
 import {
   type Account,
@@ -82,4 +82,27 @@ for (const { name, route, states } of SCREENS) {
       await captureScreen(page, `${name}-${state}`);
     });
   }
+}
+
+test("empty lists behind a report", async ({ page, admin }) => {
+  await openLoadedScreen(page, admin, `/reports/records?category=Hair care&${RANGE}`);
+  await captureScreen(page, "reports-records-empty");
+  await openLoadedScreen(page, admin, `/alerts/list?title=North zone&zone=North&${RANGE}`);
+  await captureScreen(page, "alerts-list-empty");
+});
+
+const FORMS = [
+  { name: "consumers-form", route: "/consumers/new", field: "Name", button: "Save" },
+  { name: "settings-brand", route: "/settings/brand", field: "Brand name", button: "Save" },
+];
+
+for (const { name, route, field, button } of FORMS) {
+  test(`${name}, saving`, async ({ page, admin }) => {
+    await openLoadedScreen(page, admin, route);
+    await page.getByRole("textbox", { name: field }).fill("Kesari Devi");
+    await stallApi(page, DATA_PATHS);
+    await getButton(page, button).click();
+    await expect(getButton(page, button)).toHaveAttribute("aria-busy", "true");
+    await captureScreen(page, `${name}-saving`);
+  });
 }

@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.gutter,
     paddingRight: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
   fixedContent: { flexGrow: 1, flexShrink: 1 },
   footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },

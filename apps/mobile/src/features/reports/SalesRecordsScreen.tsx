@@ -95,5 +95,5 @@ function SliceSummary({ from, to, category }: Slice) {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.md, paddingBottom: spacing.md },
-  tiles: { flexDirection: "row", gap: spacing.sm },
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 });

@@ -70,6 +70,6 @@ export function HotspotOverview({ hotspot, range }: Props) {
 const styles = StyleSheet.create({
   overview: { gap: spacing.md, paddingTop: spacing.sm },
   titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, maxWidth: "100%" },
   tiles: { flexDirection: "row", gap: spacing.sm },
 });

@@ -62,13 +62,16 @@ export function Legend({ data, totalText, onOpenSlice }: Props) {
   );
 }
 
-/** Inset so that the total stands under the amounts. */
+/** Aligns the total with the amounts, unless it needs the inset's width. */
 function TotalRow({ totalText }: { totalText: string }) {
   const { fontScale } = useWindowDimensions();
-  const paddingEnd = spacing.xs + SHARE_WIDTH * fontScale + spacing.sm + CHEVRON_SIZE;
+  const insetWidth = spacing.xs + SHARE_WIDTH * fontScale + spacing.sm + CHEVRON_SIZE;
   return (
-    <View style={{ paddingEnd }}>
-      <KeyValueRow label="Total" value={totalText} isMono />
+    <View style={styles.totalRow}>
+      <View style={styles.total}>
+        <KeyValueRow label="Total" value={totalText} isMono />
+      </View>
+      <View style={{ width: insetWidth, flexShrink: 1 }} />
     </View>
   );
 }
@@ -119,7 +122,17 @@ const styles = StyleSheet.create({
   // The figures move below a label that is too long to share their line.
   content: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs },
   label: { maxWidth: "100%" },
-  figures: { marginLeft: "auto", flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  figures: {
+    marginLeft: "auto",
+    maxWidth: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    alignItems: "center",
+    columnGap: spacing.xs,
+  },
+  totalRow: { flexDirection: "row" },
+  total: { flexGrow: 1, maxWidth: "100%" },
   groupHeading: { marginTop: spacing.md },
   more: { minHeight: sizes.control, alignItems: "center", justifyContent: "center" },
 });
