@@ -128,6 +128,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "flex-end",
+    alignContent: "center",
     alignItems: "center",
     columnGap: spacing.xs,
   },
