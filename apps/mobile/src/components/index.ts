@@ -49,6 +49,7 @@ export * from "./SkeletonList";
 export * from "./SpringPressable";
 export * from "./StatTile";
 export * from "./SwitchRow";
+export { showTab } from "./showTab";
 export * from "./Text";
 export * from "./TextButton";
 export * from "./TextField";

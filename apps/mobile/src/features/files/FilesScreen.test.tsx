@@ -23,7 +23,7 @@ async function uploadPickedFile(file = buildPickedFile()) {
 }
 
 // The screen under test is not at /files, so an upload must not navigate away from it.
-jest.mock("./upload/showFilesTab");
+jest.mock("@/components/showTab");
 
 beforeEach(() => {
   resetUploads();

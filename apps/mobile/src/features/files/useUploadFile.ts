@@ -1,9 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import { useIsOffline } from "@/api";
-import { showToast } from "@/components";
+import { showTab, showToast } from "@/components";
 import { useServices } from "@/services";
 import { findFileProblem } from "./upload/fileChecks";
-import { showFilesTab } from "./upload/showFilesTab";
 import { startUpload } from "./upload/uploadStore";
 
 /** Picks a workbook and uploads it, showing the progress on the Files tab. */
@@ -17,7 +16,7 @@ export function useUploadFile({ replacesFileId }: { replacesFileId?: string } = 
       const problem = findFileProblem(file);
       if (problem) return showToast({ tone: "error", ...problem });
       startUpload(file, replacesFileId);
-      showFilesTab();
+      showTab("/files");
     },
     onError: () =>
       showToast({

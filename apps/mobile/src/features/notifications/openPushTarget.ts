@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { dismissOverlays } from "@/components";
+import { dismissOverlays, showTab } from "@/components";
 import type { PushTarget } from "@/services";
 
 const TARGET_PATHS = { alert: "/alerts", hotspot: "/hotspots" };
@@ -8,5 +8,5 @@ const TARGET_PATHS = { alert: "/alerts", hotspot: "/hotspots" };
 export function openPushTarget(target: PushTarget | null): void {
   dismissOverlays();
   if (target) router.navigate(`${TARGET_PATHS[target.type]}/${encodeURIComponent(target.id)}`);
-  else router.navigate("/alerts");
+  else showTab("/alerts");
 }

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 
-export function showFilesTab(): void {
+export function showTab(path: "/files" | "/alerts"): void {
   // Navigating from a pushed screen would stack a second set of tabs above it.
   if (router.canDismiss()) router.dismissAll();
-  router.navigate("/files");
+  router.navigate(path);
 }
