@@ -1,4 +1,5 @@
 import {
+  captureScreen,
   captureWhenVisible,
   createEmailAddress,
   createUser,
@@ -19,6 +20,9 @@ test("sign in", async ({ page }) => {
   await page.getByLabel("Password", { exact: true }).fill("not the password");
   await pressButton(page, "Sign in");
   await captureWhenVisible(page, "don’t match", "auth-sign-in-refused");
+  await stallApi(page, /^\/auth\/login$/);
+  await pressButton(page, "Sign in");
+  await captureScreen(page, "auth-sign-in-saving");
 });
 
 test("sign up", async ({ page }) => {
@@ -38,6 +42,15 @@ test("sign up", async ({ page }) => {
   await captureWhenVisible(page, "Set a password", "auth-set-password");
   await pressButton(page, "Not now");
   await captureWhenVisible(page, "Upload your first product file", "auth-tabs");
+});
+
+test("creating a brand", async ({ page }) => {
+  await openApp(page, await createUser());
+  await page.getByLabel("Brand name").fill("Kesari Herbals");
+  await pressButton(page, "Personal care");
+  await stallApi(page, /^\/brands$/);
+  await pressButton(page, "Create brand");
+  await captureScreen(page, "auth-create-brand-saving");
 });
 
 test("invitation", async ({ page, admin }) => {

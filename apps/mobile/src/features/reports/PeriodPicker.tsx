@@ -23,7 +23,7 @@ export function PeriodPicker({ period, onChange, children }: Props & { children?
   const rangeError = validateRange(period);
   return (
     <View style={styles.picker}>
-      <ChipRow isInset>
+      <ChipRow isWrapping>
         {PERIOD_KINDS.map((kind) => (
           <Chip
             key={kind}
