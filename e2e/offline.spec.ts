@@ -44,7 +44,11 @@ test("opened screens stay readable after an offline restart, with writes disable
 test("a form keeps its input while offline and saves on reconnection", async ({ page, admin }) => {
   await openApp(page, admin, "/consumers/new");
   await page.getByRole("textbox", { name: "Name" }).fill(CONSUMER.name);
-  await disconnectApi(page);
+  // The connection drops during the save. Any sooner, and a refetch could disable Save first.
+  await interceptApi(page, /^\/consumers$/, async (route) => {
+    await disconnectApi(page);
+    await route.abort();
+  });
   await getButton(page, "Save").click();
   await expect(getButton(page, "Save")).toBeDisabled();
 
