@@ -45,11 +45,13 @@ test("a form keeps its input while offline and saves on reconnection", async ({ 
   await openApp(page, admin, "/consumers/new");
   await page.getByRole("textbox", { name: "Name" }).fill(CONSUMER.name);
   // The connection drops during the save. Any sooner, and a refetch could disable Save first.
-  await interceptApi(page, /^\/consumers$/, async (route) => {
-    await disconnectApi(page);
-    await route.abort();
+  let isDisconnected = false;
+  await interceptApi(page, /./, (route, request) => {
+    isDisconnected ||= request.method() === "POST";
+    return isDisconnected ? route.abort() : route.fallback();
   });
   await getButton(page, "Save").click();
+  await expect(page.getByText("You’re offline").last()).toBeVisible();
   await expect(getButton(page, "Save")).toBeDisabled();
 
   await page.unrouteAll();
