@@ -4,7 +4,7 @@ from uuid import UUID
 from parakh.auth import links, sessions
 from parakh.core.credentials import generate_secret
 from parakh.core.database import begin_session
-from parakh.core.jobs import celery_app, enqueue_job, schedule_job
+from parakh.core.jobs import celery_app, enqueue_job_for_each, schedule_job
 from parakh.core.mail import MailError, RecipientsRefusedError
 
 logger = logging.getLogger(__name__)
@@ -30,9 +30,7 @@ def send_sign_in_link(link_id: str) -> None:
 
 @celery_app.task
 def enqueue_unsent_sign_in_links() -> None:
-    with begin_session() as session:
-        for link_id in links.list_unsent_link_ids(session):
-            enqueue_job(session, send_sign_in_link, link_id)
+    enqueue_job_for_each(send_sign_in_link, links.list_unsent_link_ids)
 
 
 @celery_app.task

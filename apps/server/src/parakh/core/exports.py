@@ -13,7 +13,7 @@ from sqlalchemy import Select, select
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
 from parakh.core.database import begin_session
-from parakh.core.jobs import Job, enqueue_job
+from parakh.core.jobs import Job, enqueue_job_for_each
 from parakh.core.models import BrandRecord
 from parakh.core.storage import delete_objects_after_commit
 
@@ -61,9 +61,8 @@ def attempt_export(
 
 
 def enqueue_idle_exports(model: type[ExportRecord], job: Job) -> None:
-    with begin_session() as session:
-        for export in session.scalars(_select_idle_exports(model)):
-            enqueue_job(session, job, export.id)
+    statement = _select_idle_exports(model)
+    enqueue_job_for_each(job, lambda session: [export.id for export in session.scalars(statement)])
 
 
 def _select_idle_exports(model: type[ExportT]) -> Select[ExportT]:

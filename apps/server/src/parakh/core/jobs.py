@@ -1,6 +1,7 @@
 """The Celery application, and the way that requests hand work to it."""
 
 import logging
+from collections.abc import Callable, Iterable
 from functools import partial
 from typing import Any, Protocol
 from uuid import UUID
@@ -10,7 +11,7 @@ from kombu.exceptions import OperationalError
 from sqlalchemy.orm import Session
 
 from parakh.core.config import get_settings
-from parakh.core.database import run_after_commit
+from parakh.core.database import begin_session, run_after_commit
 from parakh.core.redis import REDIS_TIMEOUT_SECONDS
 
 logger = logging.getLogger(__name__)
@@ -52,6 +53,13 @@ def enqueue_job(session: Session, job: Job, *record_ids: UUID) -> None:
     the rows whose job never ran.
     """
     run_after_commit(session, partial(_send_job, job, tuple(map(str, record_ids))))
+
+
+def enqueue_job_for_each(job: Job, list_record_ids: Callable[[Session], Iterable[UUID]]) -> None:
+    """Enqueue `job` for each id that `list_record_ids` returns, in a transaction of its own."""
+    with begin_session() as session:
+        for record_id in list_record_ids(session):
+            enqueue_job(session, job, record_id)
 
 
 def schedule_job(job: Job, *, interval_seconds: float) -> None:

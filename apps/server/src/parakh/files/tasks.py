@@ -3,7 +3,7 @@ from uuid import UUID
 
 from parakh.core.database import begin_session
 from parakh.core.errors import NotFoundError
-from parakh.core.jobs import celery_app, enqueue_job, schedule_job
+from parakh.core.jobs import celery_app, enqueue_job_for_each, schedule_job
 from parakh.files import imports
 
 logger = logging.getLogger(__name__)
@@ -25,9 +25,7 @@ def import_file(file_id: str) -> None:
 
 @celery_app.task
 def enqueue_unfinished_files() -> None:
-    with begin_session() as session:
-        for file_id in imports.requeue_unfinished_files(session):
-            enqueue_job(session, import_file, file_id)
+    enqueue_job_for_each(import_file, imports.requeue_unfinished_files)
 
 
 schedule_job(enqueue_unfinished_files, interval_seconds=10)

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from parakh.core.database import begin_session
-from parakh.core.jobs import celery_app, enqueue_job, schedule_job
+from parakh.core.jobs import celery_app, enqueue_job_for_each, schedule_job
 from parakh.hotspots import notices
 
 
@@ -13,9 +13,7 @@ def notify_rising_hotspots(brand_id: str) -> None:
 
 @celery_app.task
 def enqueue_hotspot_scans() -> None:
-    with begin_session() as session:
-        for brand_id in notices.list_active_brand_ids(session):
-            enqueue_job(session, notify_rising_hotspots, brand_id)
+    enqueue_job_for_each(notify_rising_hotspots, notices.list_active_brand_ids)
 
 
 schedule_job(enqueue_hotspot_scans, interval_seconds=60)

@@ -2,7 +2,7 @@ import logging
 from uuid import UUID
 
 from parakh.core.database import begin_session
-from parakh.core.jobs import celery_app, enqueue_job, schedule_job
+from parakh.core.jobs import celery_app, enqueue_job_for_each, schedule_job
 from parakh.core.mail import MailError
 from parakh.members import invitations
 
@@ -20,9 +20,7 @@ def send_invitation(invitation_id: str) -> None:
 
 @celery_app.task
 def enqueue_unsent_invitations() -> None:
-    with begin_session() as session:
-        for invitation_id in invitations.list_unsent_invitation_ids(session):
-            enqueue_job(session, send_invitation, invitation_id)
+    enqueue_job_for_each(send_invitation, invitations.list_unsent_invitation_ids)
 
 
 schedule_job(enqueue_unsent_invitations, interval_seconds=60)

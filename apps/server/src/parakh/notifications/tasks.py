@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from parakh.core.database import begin_session
-from parakh.core.jobs import celery_app, enqueue_job, schedule_job
+from parakh.core.jobs import celery_app, enqueue_job_for_each, schedule_job
 from parakh.notifications import delivery
 
 
@@ -21,9 +21,7 @@ def deliver_pending_notifications(brand_id: str) -> None:
 @celery_app.task
 def enqueue_pending_notifications() -> None:
     """Covers lost jobs, outages of the gateway or SMTP, and summaries that have become due."""
-    with begin_session() as session:
-        for brand_id in delivery.list_pending_brand_ids(session):
-            enqueue_job(session, deliver_pending_notifications, brand_id)
+    enqueue_job_for_each(deliver_pending_notifications, delivery.list_pending_brand_ids)
 
 
 def _fan_out_notifications(brand_id: UUID) -> bool:
