@@ -2,10 +2,11 @@
 
 from contextlib import ExitStack
 
+import httpx2
 import pytest
 
 from harness.postgres import run_scratch_postgres
-from harness.stack import create_stack
+from harness.stack import create_stack, get_base_url
 from parakh.core.database import begin_session
 from parakh.members.models import Role
 from tests.factories.accounts import create_api_key, create_brand, create_member, create_token
@@ -45,3 +46,9 @@ def headers(stack):
             "Authorization": f"Bearer {create_token(session, admin.user)}",
             "X-API-Key": create_api_key(session, brand).key,
         }
+
+
+@pytest.fixture(scope="module")
+def client(apis, workers, headers):
+    with httpx2.Client(base_url=get_base_url(apis[0]), headers=headers, timeout=15) as client:
+        yield client

@@ -1,21 +1,11 @@
 import re
 
-import httpx2
-import pytest
-
 from harness.inbox import get_text_body
 from harness.processes import wait_until
-from harness.stack import get_base_url
 
 EMAIL = "private.person@example.com"
 PHONE = "9812345670"
 PASSWORD = "a private password"
-
-
-@pytest.fixture(scope="module")
-def client(apis, workers, headers):
-    with httpx2.Client(base_url=get_base_url(apis[0]), headers=headers, timeout=15) as client:
-        yield client
 
 
 def read_logs(stack):

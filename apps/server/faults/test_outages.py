@@ -4,7 +4,6 @@ import json
 import time
 from collections import Counter
 
-import httpx2
 import pytest
 from sqlalchemy import select
 from websockets.sync.client import connect
@@ -19,12 +18,6 @@ from tests.factories.alerts import build_report_body
 
 OUTAGE_SECONDS = 4
 RECOVERY_TIMEOUT_SECONDS = 120
-
-
-@pytest.fixture(scope="module")
-def client(apis, headers):
-    with httpx2.Client(base_url=get_base_url(apis[0]), headers=headers, timeout=15) as client:
-        yield client
 
 
 @pytest.fixture(scope="module")
